@@ -1,4 +1,4 @@
-import currencyRecords from 'currency-codes/data';
+import { data as currencyRecords } from 'currency-codes';
 
 const DEFAULT_EXPONENT = 2;
 
