@@ -1,0 +1,4 @@
+import type { CategoryKey } from '../../categories';
+import type { TermTable } from '../termMatcher';
+
+export const it: TermTable<CategoryKey> = {};

@@ -1,0 +1,13 @@
+import { tokenizeText } from '@tallyroll/common/text';
+
+/** Cyrillic letters whose capitals OCR cannot tell from the Latin letter at the same index. */
+const CYRILLIC_HOMOGLYPHS = 'авсенікмортху';
+const LATIN_HOMOGLYPHS = 'abcehikmoptxy';
+const HOMOGLYPH_PATTERN = new RegExp(`[${CYRILLIC_HOMOGLYPHS}]`, 'g');
+
+/** Returns the folded words of `text` with homoglyphs in Latin, so that "MAГHИT" equals "Магнит". */
+export function getBrandTokens(text: string): string[] {
+  return tokenizeText(text.replace(/['’`]/g, '')).map((token) =>
+    token.replace(HOMOGLYPH_PATTERN, (letter) => LATIN_HOMOGLYPHS[CYRILLIC_HOMOGLYPHS.indexOf(letter)]!),
+  );
+}
