@@ -1,4 +1,35 @@
 import type { CategoryKey } from '../../categories';
 import type { TermTable } from '../termMatcher';
 
-export const en: TermTable<CategoryKey> = {};
+export const en: TermTable<CategoryKey> = {
+  groceries: `bread, bagel, roll, bun, milk, cheese, cheddar, butter, yogurt, yoghurt, egg, eggs, chicken,
+    beef, pork, bacon, ham, turkey, sausage, salmon, tuna, fish, rice, pasta, noodle, flour, sugar, salt,
+    cereal, oats, soup, sauce, ketchup, bean, potato*, tomato*, onion, carrot, lettuce, salad, cucumber,
+    pepper, broccoli, avocado, banana, ?apple, ?orange, lemon, grape, *berry, *berries, fruit, nuts, peanut,
+    chocolate, candy, cookie, biscuit, cake, crisps, chips, snack, gum, ice cream, honey, jam, juice, ?water,
+    soda, cola, ?coffee, coffee bean, ground coffee, ?tea, tea bag, beer, wine, vodka, whisky, olive oil,
+    sponge cake, cheesecake, baking soda, vitamin water, vitamin d milk`,
+  eatingOut: `latte macchiato, cappuccino, americano, espresso, flat white, burger, cheeseburger, fries,
+    sandwich, pizza, kebab, hot dog, meal deal, breakfast, lunch, dinner, popcorn`,
+  personalCare: `toothpaste, toothbrush, tooth paste, mouthwash, floss, shampoo, shmp, conditioner,
+    shower gel, body wash, bodywash, hand wash, face wash, soap, deodorant, deo, antiperspirant, razor,
+    shaving, shave, aftershave, lotion, moisturi*, hand cream, face cream, sunscreen, sun cream, lip balm,
+    lipstick, mascara, eyeliner, makeup, nail polish, perfume, hairspray, hair, haircut, tampon, sanitary,
+    panty liner, cotton bud, cotton pad, cotton wool, diaper, nappy, nappies, baby wipe`,
+  household: `detergent, laundry, softener, fabric conditioner, bleach, dish soap, dishwash*, washing up,
+    washing powder, cleaner, disinfectant, air freshener, sponge, scourer, mop, broom, bin bag, bin liner,
+    trash bag, garbage bag, refuse sack, paper towel, kitchen roll, kitchen towel, toilet paper, toilet roll,
+    toilet tissue, bath tissue, tissue, napkin, ?foil, cling film, plastic wrap, baking paper, battery,
+    batteries, light bulb, candle, towel, pillow, duvet, curtain, frying pan, saucepan, hanger, screw, paint,
+    glue, compost, cat food, dog food, pet food, dog treat, cat litter`,
+  health: `vitamin, multivitamin, painkiller, pain relief, cough, cold & flu, allergy, antihistamine, antacid,
+    lozenge, bandage, plasters, eye drops, nasal, thermometer, prescription, rx, condom, contact lens*,
+    supplement`,
+  shopping: `shirt, tshirt, jeans, trousers, pants, leggings, jacket, sweater, hoodie, dress, skirt, sock,
+    shoe, sneaker, underwear, scarf, umbrella, toy, book, magazine, newspaper, notebook, pen, pencil,
+    envelope, greeting card, gift card, headphone, earphone, charger, usb, hdmi, bouquet`,
+  transport: `unleaded, petrol, gasoline, diesel, fuel, adblue, motor oil, engine oil, screenwash, car wash,
+    parking, bus ticket`,
+  entertainment: `lottery, lotto, scratchcard, video game, cinema ticket`,
+  other: `cigarette, tobacco, postage, donation`,
+};

@@ -1,4 +1,19 @@
 import type { CategoryKey } from '../../categories';
 import type { TermTable } from '../termMatcher';
 
-export const pt: TermTable<CategoryKey> = {};
+export const pt: TermTable<CategoryKey> = {
+  groceries: `pão, leite, queijo, manteiga, margarina, iogurte, ovo, ovos, frango, presunto, linguiça, peixe,
+    feijão, macarrão, farinha, açúcar, óleo, azeite, batata, cebola, alface, cenoura, maçã, laranja, biscoito,
+    bolacha, bolo, sorvete, suco, sumo, refrigerante, cerveja, vinho`,
+  eatingOut: `refeição, prato feito, almoço, coxinha, marmita, lanche`,
+  personalCare: `creme dental, cr dental, cr dent, pasta de dente, escova dent*, escova de dente, fio dental,
+    enxaguante, xampu, champô, condicionador, sabonete, gel de banho, barbear, hidratante, protetor solar,
+    esmalte, batom, absorvente, fralda, cotonete, lenço umedecido`,
+  household: `sabão, amaciante, amaciador, lava roupa, lava louça, água sanitária, alvejante, lixívia,
+    desinfetante, desinf, limpador, multiuso, esponja, vassoura, lixo, papel toalha, guardanapo, pilha,
+    lâmpada, panela, inseticida, ração`,
+  health: `remédio, xarope, curativo, pomada, antialérgico`,
+  shopping: `meias, sapato, chinelo, bermuda, brinquedo, livro, caderno, caneta, fone de ouvido, carregador`,
+  transport: `etanol, combustível, pedágio, estacionamento`,
+  other: `cigarro`,
+};
