@@ -1,0 +1,19 @@
+import { RECOGNITION_TIMEOUT_MS } from '@tallyroll/common/api/scan';
+import { join } from 'node:path';
+
+import { RecognitionPool, type RecognitionPoolOptions } from './RecognitionPool';
+
+const QUEUED_SCANS_PER_PROCESS = 8;
+
+type Options = Pick<RecognitionPoolOptions, 'processCount'> &
+  Partial<Pick<RecognitionPoolOptions, 'maxQueueLength' | 'timeoutMs'>>;
+
+/** Starts `processCount` processes with the production recogniser. They load their models in the background. */
+export function createRecognitionPool({
+  processCount,
+  maxQueueLength = QUEUED_SCANS_PER_PROCESS * processCount,
+  timeoutMs = RECOGNITION_TIMEOUT_MS,
+}: Options): RecognitionPool {
+  const workerPath = join(__dirname, 'recognitionWorker.ts');
+  return new RecognitionPool({ workerPath, processCount, maxQueueLength, timeoutMs });
+}

@@ -1,0 +1,136 @@
+import { cropImage } from './cropImage';
+import { extractTextBoxes } from './extractTextBoxes';
+import {
+  flipBox,
+  getCorners,
+  measureBounds,
+  toImagePoint,
+  toRectangle,
+  wrapHalfTurn,
+  type RotatedRectangle,
+  type TextBox,
+} from './geometry';
+import type { GrayImage } from './grayImage';
+import { CLASSIFIER_WIDTH, LINE_HEIGHT, type PaddleModels } from './paddleModels';
+import { clampValue, computeMean } from './statistics';
+import { estimateLocalAngle, isLongBox, measurePageAngle, measureTextHeight } from './textDirection';
+import { T } from './tuning';
+
+export interface TextLayout {
+  /** In image coordinates, each with its reading direction as its angle. */
+  boxes: TextBox[];
+  /** The reading direction of the receipt. */
+  pageAngle: number;
+}
+
+const DETECTOR_STRIDE = 32;
+const COARSE_PIXEL_COUNT = T('CP', 300_000);
+const MAX_FINE_PIXEL_COUNT = T('FP', 1_500_000);
+/** The box height, in pixels of its input, at which the detector separates dense lines. */
+const FINE_TEXT_HEIGHT = T('FH', 26);
+const MIN_LINE_COUNT = 2;
+const MAX_ANGLE_DEVIATION = Math.PI / 7;
+const ORIENTATION_SAMPLE_COUNT = 12;
+
+/** Detects the text in `area` of `image`, which the detector sees enlarged by `scale`. */
+async function detectBoxes(
+  models: PaddleModels,
+  image: GrayImage,
+  area: RotatedRectangle,
+  scale: number,
+): Promise<TextBox[]> {
+  const toInputLength = (length: number) => Math.ceil((length * scale) / DETECTOR_STRIDE) * DETECTOR_STRIDE;
+  const width = toInputLength(area.width);
+  const height = toInputLength(area.height);
+  const paddedArea = { ...area, width: width / scale, height: height / scale };
+  const map = await models.detectText(cropImage(image, paddedArea, width, height));
+  return extractTextBoxes(map).map((box) => ({
+    ...toImagePoint(area, { x: (box.x - width / 2) / scale, y: (box.y - height / 2) / scale }),
+    width: box.width / scale,
+    height: box.height / scale,
+    angle: area.angle + box.angle,
+    curvature: box.curvature * scale,
+  }));
+}
+
+function getScaleForPixelCount({ width, height }: RotatedRectangle, pixelCount: number): number {
+  return Math.sqrt(pixelCount / (width * height));
+}
+
+function isParallel(box: TextBox, angle: number): boolean {
+  return Math.abs(wrapHalfTurn(box.angle - angle)) < MAX_ANGLE_DEVIATION;
+}
+
+/** Returns the part of `imageArea` around `lines`, with a margin for text that the coarse pass missed. */
+function findTextArea(imageArea: RotatedRectangle, boxes: TextBox[], pageAngle: number): RotatedRectangle {
+  const text = measureBounds(boxes.flatMap(getCorners), pageAngle);
+  const limits = measureBounds(getCorners(imageArea), pageAngle);
+  const textHeight = measureTextHeight(boxes);
+  return toRectangle(
+    {
+      left: Math.max(text.left - 2 * textHeight, limits.left),
+      right: Math.min(text.right + 2 * textHeight, limits.right),
+      top: Math.max(text.top - 4 * textHeight, limits.top),
+      bottom: Math.min(text.bottom + 2 * textHeight, limits.bottom),
+    },
+    pageAngle,
+  );
+}
+
+/** Drops lines that cross the text direction, and gives short boxes the angle of the lines near them. */
+function alignBoxes(boxes: TextBox[], pageAngle: number): TextBox[] {
+  const lines = boxes.filter((box) => isLongBox(box) && isParallel(box, pageAngle));
+  if (lines.length === 0) return [];
+  const shortBoxes = boxes.filter((box) => !isLongBox(box));
+  return [...lines, ...shortBoxes.map((box) => ({ ...box, angle: estimateLocalAngle(lines, box) }))];
+}
+
+async function isUpsideDown(models: PaddleModels, image: GrayImage, boxes: TextBox[]): Promise<boolean> {
+  const samples = boxes
+    .toSorted((left, right) => right.width - left.width)
+    .slice(0, ORIENTATION_SAMPLE_COUNT);
+  const classifyBox = (box: TextBox) => {
+    const width = Math.min(box.width, (box.height * CLASSIFIER_WIDTH * T('CW', 1.5)) / LINE_HEIGHT);
+    return models.classifyOrientation(cropImage(image, { ...box, width }, CLASSIFIER_WIDTH, LINE_HEIGHT));
+  };
+  const probability = computeMean(await Promise.all(samples.map(classifyBox)));
+  if (process.env.DBG) console.log('flip', probability.toFixed(2));
+  return probability > 0.5;
+}
+
+/**
+ * Finds the text boxes of `image`. A coarse pass measures where the text is, its direction and its size.
+ * The fine pass then sees only that area, deskewed and at the scale that suits the detector.
+ */
+export async function locateText(models: PaddleModels, image: GrayImage): Promise<TextLayout> {
+  const imageArea = toRectangle({ left: 0, right: image.width, top: 0, bottom: image.height }, 0);
+  const coarseBoxes = await detectBoxes(
+    models,
+    image,
+    imageArea,
+    getScaleForPixelCount(imageArea, COARSE_PIXEL_COUNT),
+  );
+  const coarseLines = coarseBoxes.filter(isLongBox);
+  if (coarseLines.length < MIN_LINE_COUNT) return { boxes: [], pageAngle: 0 };
+
+  const pageAngle = measurePageAngle(coarseLines);
+  const textArea = findTextArea(imageArea, coarseBoxes, pageAngle);
+  const scale = clampValue(
+    FINE_TEXT_HEIGHT / measureTextHeight(coarseLines),
+    getScaleForPixelCount(textArea, COARSE_PIXEL_COUNT),
+    getScaleForPixelCount(textArea, MAX_FINE_PIXEL_COUNT),
+  );
+  const boxes = alignBoxes(await detectBoxes(models, image, textArea, scale), pageAngle);
+  if (process.env.DBG)
+    console.log(
+      'area',
+      ((textArea.width * textArea.height * scale * scale) / 1e6).toFixed(2),
+      'h',
+      (measureTextHeight(boxes) * scale).toFixed(1),
+      'n',
+      boxes.length,
+    );
+  return (await isUpsideDown(models, image, boxes))
+    ? { boxes: boxes.map(flipBox), pageAngle: pageAngle + Math.PI }
+    : { boxes, pageAngle };
+}

@@ -1,0 +1,34 @@
+// The entry of a recognition process. The parser runs here too, so the timeout covers it and it cannot block the server.
+import { ApiError } from '@tallyroll/common/api/errors';
+import { format } from 'date-fns/format';
+import workerpool from 'workerpool';
+
+import { loadMerchantIndex } from '../merchants/loadMerchantIndex';
+import { createOcrEngine } from './ocr/createOcrEngine';
+import { parseReceipt } from './parser/parseReceipt';
+import type { WorkerMethods } from './workerProtocol';
+
+async function startWorker(): Promise<void> {
+  const merchantIndex = loadMerchantIndex();
+  const engine = await createOcrEngine();
+  const methods: WorkerMethods = {
+    checkReadiness() {},
+    async recognizeReceipt(image) {
+      workerpool.workerEmit('started');
+      try {
+        const rows = await engine.readRows(image);
+        const receipt = parseReceipt(rows, { today: format(new Date(), 'yyyy-MM-dd'), merchantIndex });
+        return receipt
+          ? { receipt }
+          : { code: 'noReceiptFound', message: 'The image shows no readable receipt.' };
+      } catch (error) {
+        if (error instanceof ApiError) return { code: error.code, message: error.message };
+        throw error;
+      }
+    },
+  };
+  // workerpool also exits this process when the parent's channel closes.
+  workerpool.worker(methods);
+}
+
+void startWorker();
