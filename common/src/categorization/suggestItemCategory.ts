@@ -1,4 +1,4 @@
-import type { CategoryKey } from '../categories';
+import { CATEGORY_KEYS, type CategoryKey } from '../categories';
 import { brands } from './productTerms/brands';
 import { de } from './productTerms/de';
 import { en } from './productTerms/en';
@@ -21,11 +21,13 @@ const SERVICE_CATEGORIES = new Set<CategoryKey>([
   'subscriptions',
   'fees',
 ]);
+/** A restaurant's drinks and ingredients match as groceries, so dishes can be a minority of its items. */
+const MIN_DISH_SHARE = 0.25;
 
 /** Food words also name scents and flavours ("coconut shampoo"), so other products outrank them. */
-const findCategory = createTermMatcher<CategoryKey>([brands, en, uk, ru, es, pt, de, fr, it], (category) =>
-  FOOD_CATEGORIES.has(category) ? 0 : 1,
-);
+const findCategory = createTermMatcher<CategoryKey>([brands, en, uk, ru, es, pt, de, fr, it], {
+  getPriority: (category) => (FOOD_CATEGORIES.has(category) ? 0 : 1),
+});
 
 /** Suggests a category for a receipt line, falling back to `storeCategory` and then to `other`. */
 export function suggestItemCategory(itemName: string, storeCategory: CategoryKey | null): CategoryKey {
@@ -36,4 +38,17 @@ export function suggestItemCategory(itemName: string, storeCategory: CategoryKey
   if (!storeCategory || !FOOD_CATEGORIES.has(productCategory)) return productCategory;
   if (storeCategory === 'groceries') return 'groceries';
   return VENUE_CATEGORIES.has(storeCategory) ? 'eatingOut' : productCategory;
+}
+
+/**
+ * Infers the category of an unknown store from its items, for use as `storeCategory`. It is the category
+ * of more than half of the recognised items, and food counts as eating out when enough of it is dishes.
+ */
+export function inferStoreCategory(itemNames: string[]): CategoryKey | null {
+  const categories = itemNames.map(findCategory).filter((category) => category !== null);
+  const getShare = (expected: CategoryKey) =>
+    categories.filter((category) => category === expected).length / categories.length;
+
+  if (getShare('eatingOut') >= MIN_DISH_SHARE) return 'eatingOut';
+  return CATEGORY_KEYS.find((category) => getShare(category) > 1 / 2) ?? null;
 }

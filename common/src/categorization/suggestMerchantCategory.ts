@@ -9,6 +9,7 @@ import { onlineServices } from './merchantTerms/onlineServices';
 import { pt } from './merchantTerms/pt';
 import { ru } from './merchantTerms/ru';
 import { uk } from './merchantTerms/uk';
+import { findPayeeIndex } from './paymentWords';
 import { createTermMatcher } from './termMatcher';
 
 /** "Tesco salary" is income, and "Airbnb fee" is not a bank fee. */
@@ -17,7 +18,7 @@ const DEFAULT_PRIORITY = 1;
 
 const findCategory = createTermMatcher<CategoryKey>(
   [chains, onlineServices, en, uk, ru, es, pt, de, fr, it],
-  (category) => PRIORITIES[category] ?? DEFAULT_PRIORITY,
+  { getPriority: (category) => PRIORITIES[category] ?? DEFAULT_PRIORITY, findNameIndex: findPayeeIndex },
 );
 
 /** Suggests a category for a store name or a bank description. It ignores the sign of the payment. */

@@ -3,13 +3,20 @@ import { tokenizeText } from '../text';
 /**
  * Comma-separated terms by value. A term is one or more words, compared without case or accents.
  * - `apotek*` matches a word by prefix and `*apotheke` by suffix; both need 3 or more letters.
- * - `^dia` matches only at the start of the text, for names that are also ordinary words.
+ * - `^dia` matches only at the start of the name, for names that are also ordinary words.
  * - `?market` is weak: it loses to every term without the `?`.
  * A word of 4 or more letters also matches its plural in -s, and ä, ö, ü also match ae, oe, ue.
  */
 export type TermTable<Value extends string> = Partial<Record<Value, string>>;
 
 export type TermMatcher<Value extends string> = (text: string) => Value | null;
+
+interface TermMatcherOptions<Value> {
+  /** From 0 to 9. It decides between terms with equally many words. */
+  getPriority?: (value: Value) => number;
+  /** Returns the index of the token at which the name starts, for `^` terms. The default is 0. */
+  findNameIndex?: (tokens: string[]) => number;
+}
 
 interface WordPattern {
   kind: 'word' | 'prefix' | 'suffix';
@@ -94,19 +101,23 @@ function matchesWord(pattern: WordPattern, token: string | undefined): boolean {
   return token === pattern.letters || token === pattern.plural;
 }
 
-function matchesTerm<Value>({ patterns, isAnchored }: Term<Value>, tokens: string[], start: number): boolean {
-  if (isAnchored && start > 0) return false;
+function matchesTerm<Value>({ patterns }: Term<Value>, tokens: string[], start: number): boolean {
   for (let offset = 0; offset < patterns.length; offset++) {
     if (!matchesWord(patterns[offset]!, tokens[start + offset])) return false;
   }
   return true;
 }
 
-function findBestTerm<Value>(index: TermIndex<Value>, tokens: string[]): Term<Value> | undefined {
+function findBestTerm<Value>(
+  index: TermIndex<Value>,
+  tokens: string[],
+  nameIndex: number,
+): Term<Value> | undefined {
   let bestTerm: Term<Value> | undefined;
   const compareTerms = (terms: Term<Value>[] | undefined, start: number) => {
     if (!terms) return;
     for (const term of terms) {
+      if (term.isAnchored && start > nameIndex) continue;
       if (term.rank > (bestTerm?.rank ?? 0) && matchesTerm(term, tokens, start)) bestTerm = term;
     }
   };
@@ -120,15 +131,16 @@ function findBestTerm<Value>(index: TermIndex<Value>, tokens: string[]): Term<Va
 
 /**
  * Returns a function that finds the value of the most specific term in a text: the term with the most
- * words, then the highest `getPriority` (0 to 9), then the most letters. The first call builds the index.
+ * words, then the highest priority, then the most letters. The first call builds the index.
  */
 export function createTermMatcher<Value extends string>(
   tables: TermTable<Value>[],
-  getPriority: (value: Value) => number = () => 0,
+  { getPriority = () => 0, findNameIndex = () => 0 }: TermMatcherOptions<Value> = {},
 ): TermMatcher<Value> {
   let index: TermIndex<Value> | undefined;
   return (text) => {
     index ??= buildIndex(tables, getPriority);
-    return findBestTerm(index, tokenizeText(text))?.value ?? null;
+    const tokens = tokenizeText(text);
+    return findBestTerm(index, tokens, findNameIndex(tokens))?.value ?? null;
   };
 }

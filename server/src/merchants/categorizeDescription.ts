@@ -1,5 +1,7 @@
 import type { CategoryKey } from '@tallyroll/common/categories';
+import { findPayeeIndex } from '@tallyroll/common/categorization/paymentWords';
 import { suggestMerchantCategory } from '@tallyroll/common/categorization/suggestMerchantCategory';
+import { tokenizeText } from '@tallyroll/common/text';
 
 import type { MerchantIndex } from './MerchantIndex';
 
@@ -12,7 +14,10 @@ export function categorizeDescription(description: string, merchantIndex: Mercha
   if (keywordCategory) return keywordCategory;
 
   for (const segment of description.split(SEGMENT_SEPARATOR_PATTERN)) {
-    const match = merchantIndex.findBrand(segment);
+    const tokens = tokenizeText(segment);
+    const payee = tokens.slice(Math.max(findPayeeIndex(tokens), 0)).join(' ');
+    // The whole segment goes first, because a brand can start with a payment word: "Card Factory".
+    const match = merchantIndex.findBrand(segment) ?? merchantIndex.findBrand(payee);
     // A bank description has no OCR errors, so a fuzzy match is a different merchant.
     if (match?.category && match.quality !== 'fuzzy') return match.category;
   }

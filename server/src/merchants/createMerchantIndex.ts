@@ -9,6 +9,7 @@ const MAX_TOKEN_COUNT = 24;
 const MAX_SPAN_TOKEN_COUNT = 6;
 /** Short keys occur by chance, so each looser kind of match needs a longer key. */
 const MIN_KEY_LENGTHS = { exact: 2, foreign: 4, leading: 4, inner: 8, fuzzy: 7 };
+const MIN_ALIAS_LENGTH = 3;
 /** One edit in a key of MIN_KEY_LENGTHS.fuzzy leaves this many characters intact at one of its ends. */
 const AFFIX_LENGTH = 3;
 const DIGITS_PATTERN = /^\d+$/;
@@ -84,7 +85,9 @@ export function createMerchantIndex(brands: Brand[]): MerchantIndex {
     appendValue(brandsByKey, getBrandTokens(name).join(''), brand);
   // Names precede aliases, so that one brand's alias never hides another brand's name.
   for (const brand of brands) addName(brand.name, brand);
-  for (const brand of brands) brand.aliases?.forEach((alias) => addName(alias, brand));
+  for (const brand of brands) {
+    for (const alias of brand.aliases ?? []) if (alias.length >= MIN_ALIAS_LENGTH) addName(alias, brand);
+  }
 
   const keysByAffix = new Map<string, string[]>();
   for (const key of brandsByKey.keys()) {

@@ -22,6 +22,7 @@ export const ADDRESS_WORDS = createWordSet(`
 export const RECEIPT_WORDS = createWordSet(`
   total subtotal cash change sale sales tax vat receipt invoice credit visa mastercard maestro date time tel
   phone order table item items price amount balance open online welcome service transfer interest deposit
+  merchant merchants customer code points small medium large zero discounts
   summe bar kasse bon preis euro eur usd caisse ticket merci caja factura gracias iva tva cassa totale grazie
   caixa cupom restaurant restaurante cafe coffee pizza bakery pharmacy pharmacie farmacia apotheke hotel shop
   store market markt supermarket supermercado express center centre station
@@ -29,7 +30,7 @@ export const RECEIPT_WORDS = createWordSet(`
 
 /** Ordinary words, places and personal names that are also brands. They match only as the whole text. */
 export const AMBIGUOUS_WORDS = createWordSet(`
-  next real plus best first one star sun city town central metro united national royal grand golden green blue
+  three netto salsa tortilla ritz franz next real plus best first one star sun city town central metro united national royal grand golden green blue
   red orange white black gold silver apple mango fresh good happy smart simply super mega mini max extra family
   home house garden park river ocean north south east west union liberty victoria phoenix global general major
   giant quick fast free game office budget dollar enterprise action jumbo okay norma combi globe prime premier

@@ -28,5 +28,5 @@ export function getMerchantTokens(merchant: string): string[] {
 
 /** Returns the key shared by the spellings of one name: "REWE Markt GmbH" and "Rewe 4412" give "rewe". */
 export function getMerchantKey(merchant: string): string {
-  return transliterate(getMerchantTokens(merchant).join('')) || merchant.trim();
+  return transliterate(getMerchantTokens(merchant).join('')) || merchant.trim().toLowerCase();
 }

@@ -1,3 +1,8 @@
+import {
+  CONNECTOR_WORDS,
+  NAME_PREPOSITIONS,
+  PURCHASE_WORDS,
+} from '@tallyroll/common/categorization/paymentWords';
 import { suggestMerchantCategory } from '@tallyroll/common/categorization/suggestMerchantCategory';
 import { createTermMatcher } from '@tallyroll/common/categorization/termMatcher';
 import { tokenizeText } from '@tallyroll/common/text';
@@ -8,10 +13,9 @@ import {
   DESCRIPTOR_WORDS,
   GIVEN_NAMES,
   LEADING_LEGAL_FORMS,
-  PURCHASE_WORDS,
   TRAILING_LEGAL_FORMS,
 } from './merchantWords';
-import { parseDescription } from './parseDescription';
+import { type ParsedDescription, parseDescription } from './parseDescription';
 
 /** Person-to-person services, titles, and the legal forms of sole traders, who trade under their own names. */
 const findPersonTerm = createTermMatcher([
@@ -24,21 +28,33 @@ const findPersonTerm = createTermMatcher([
   },
 ]);
 
-/** A web domain, an ampersand or the prefix of a card terminal. */
-const BUSINESS_SIGN_PATTERN = /\.(?:com|net|org|io)\b|&|\b(?:sq|tst|sumup|zettle) ?[*_]/i;
-const SLAVIC_SURNAME_PATTERN = /(?:ов|ев|ова|ева|енко|чук|вич|вна|ськии|скии)$/;
+/** A web domain or the prefix of a card terminal. */
+const BUSINESS_SIGN_PATTERN = /\.(?:com|net|org|io)\b|\b(?:sq|tst|sumup|zettle) ?[*_]/i;
+/** Private sellers appear under a one-word account name after these wallets. */
+const WALLET_PATTERN = /paypal|mercado ?pago|picpay/i;
+const SLAVIC_SURNAME_PATTERN = /.{3}(?:ов|ев|ова|ева|енко|чук|вич|вна)$/;
 /** A number or a state code such as card terminals print after the merchant. */
 const STORE_DETAIL_PATTERN = /^#?\d{2,5}$|^[a-z]{2}$/;
 const CARD_WORDS = new Set(['card', 'carte', 'tarjeta', 'cartao', 'carta']);
+const BUSINESS_WORD_SETS = [BUSINESS_WORDS, DESCRIPTOR_WORDS, LEADING_LEGAL_FORMS, TRAILING_LEGAL_FORMS];
 
-function isBusinessWord(token: string): boolean {
-  return (
-    PURCHASE_WORDS.has(token) ||
-    BUSINESS_WORDS.has(token) ||
-    DESCRIPTOR_WORDS.has(token) ||
-    LEADING_LEGAL_FORMS.has(token) ||
-    TRAILING_LEGAL_FORMS.has(token)
-  );
+const isPurchaseWord = (token: string) => PURCHASE_WORDS.has(token) || CARD_WORDS.has(token);
+const isBusinessWord = (token: string) => BUSINESS_WORD_SETS.some((words) => words.has(token));
+const isPersonalName = (token: string) => GIVEN_NAMES.has(token) || SLAVIC_SURNAME_PATTERN.test(token);
+
+function isBusiness(
+  description: string,
+  { nameWords, leadingKeys, trailingKeys }: ParsedDescription,
+): boolean {
+  const name = nameWords.join(' ');
+  const hasLegalForm =
+    LEADING_LEGAL_FORMS.has(leadingKeys.at(-1) ?? '') || TRAILING_LEGAL_FORMS.has(trailingKeys[0] ?? '');
+  if (hasLegalForm || tokenizeText(name).some(isBusinessWord) || suggestMerchantCategory(name)) return true;
+  if (BUSINESS_SIGN_PATTERN.test(description) || STORE_DETAIL_PATTERN.test(trailingKeys.at(-1) ?? ''))
+    return true;
+
+  const hasRecipient = NAME_PREPOSITIONS.has(leadingKeys.at(-1) ?? '') || WALLET_PATTERN.test(description);
+  return nameWords.length === 1 && !name.includes('.') && !hasRecipient;
 }
 
 /**
@@ -53,14 +69,9 @@ export function isPaymentToPerson(description: string): boolean {
   // Only a card number, a phone number or a payment type remains.
   if (!parsedDescription) return true;
 
-  const { nameWords, leadingKeys, trailingKeys } = parsedDescription;
-  const name = nameWords.join(' ');
-  const nameTokens = tokenizeText(name);
-  const isCardPurchase = leadingKeys.some((key) => CARD_WORDS.has(key) || isBusinessWord(key));
-  if (isCardPurchase || nameTokens.some(isBusinessWord) || TRAILING_LEGAL_FORMS.has(trailingKeys[0] ?? '')) {
-    return false;
-  }
-  if (nameTokens.some((token) => GIVEN_NAMES.has(token) || SLAVIC_SURNAME_PATTERN.test(token))) return true;
-  if (nameWords.length === 1 || suggestMerchantCategory(name)) return false;
-  return !BUSINESS_SIGN_PATTERN.test(description) && !STORE_DETAIL_PATTERN.test(trailingKeys.at(-1) ?? '');
+  if (parsedDescription.leadingKeys.some(isPurchaseWord)) return false;
+  const hasPersonalName = tokenizeText(description).some(
+    (token) => !CONNECTOR_WORDS.has(token) && isPersonalName(token),
+  );
+  return hasPersonalName || !isBusiness(description, parsedDescription);
 }

@@ -1,37 +1,5 @@
-import { tokenizeText } from '@tallyroll/common/text';
-
-const createWordSet = (words: string) => new Set(tokenizeText(words));
-
-/** Payment types that only a business accepts. */
-const PURCHASE_TYPES = `purchase pos checkcard chkcard contactless kartenzahlung kartenumsatz kartenverfügung
-  girocard debitk lastschrift folgelastschrift basislastschrift erstlastschrift einkauf cb achat prlv
-  prélèvement compra compras recibo adeudo acquisto addebito sdd покупка купівля`;
-
-export const PURCHASE_WORDS = createWordSet(PURCHASE_TYPES);
-
-/** Words that start the payment type at the head of a description. */
-export const PAYMENT_WORDS = createWordSet(`${PURCHASE_TYPES} payment pmt debit ach dd transfer refund return
-  zelle sepa zahlung überweisung dauerauftrag gutschrift erstattung paiement virement vir avoir remboursement pago
-  cargo abono transferencia devolución bizum pagamento pagto pgto débito pix estorno bonifico rimborso
-  оплата платіж платеж списання списание переказ перевод повернення возврат`);
-
-const CARD_TYPES = 'card visa mastercard maestro karte carte tarjeta tarj cartão carta credit crédito';
-
-/** Words that belong to the payment type only before a payment word or a number: "Direct debit", "Carte 30/01". */
-export const QUALIFIER_WORDS = createWordSet(`${CARD_TYPES} direct online mobile recurring bill faster bank
-  pending facture`);
-
-/** Words that continue a payment type: "Compra con tarjeta en". */
-export const CONNECTOR_WORDS = createWordSet(`${CARD_TYPES} authorized on par du de inst con en com no em pelo
-  enviado enviada recebido recebida a favor favore di tramite товарів товаров послуг услуг та и по в у на
-  карткою картою картой карте картку карту`);
-
-/** Prepositions after which the name starts, whatever its first word is. */
-export const NAME_PREPOSITIONS = createWordSet('to at from bei an chez presso');
-
-/** Payment processors, which print their name and an asterisk before the merchant's. */
-export const PROCESSOR_WORDS = createWordSet(`sq tst sp paypal pp sumup zettle iz ztl crv stripe paddle mollie
-  nyx pag pg mp mercadopago ebanx dl ec liqpay wfp ym fs`);
+import { CARD_TYPES } from '@tallyroll/common/categorization/paymentWords';
+import { createWordSet } from '@tallyroll/common/categorization/wordSet';
 
 /** Legal forms that precede the name. */
 export const LEADING_LEGAL_FORMS = createWordSet(
@@ -72,7 +40,7 @@ export const CITY_PREFIXES = createWordSet('san santa los las new fort st saint 
 export const PARTICLES = createWordSet('of for and the de du des del di da do dos e y et und von та и');
 
 /** Short names with a vowel that stay in capitals. */
-export const ACRONYMS = createWordSet('atm edf ups usa obi ovs iga ikea атб азс азк жкх');
+export const ACRONYMS = createWordSet('atm rewe edf ups usa obi ovs iga ikea атб азс азк жкх');
 
 /** Words that differ between the names of one merchant: "Tesco Stores", "REWE Markt", "Amazon EU". */
 export const DESCRIPTOR_WORDS = createWordSet(`the www com net org co eu us usa uk store stores superstore
@@ -81,7 +49,7 @@ export const DESCRIPTOR_WORDS = createWordSet(`the www com net org co eu us usa 
 
 /** Words for a kind of business. They neither identify a merchant nor occur in a person's name. */
 export const BUSINESS_WORDS =
-  createWordSet(`shop market mart express city center centre group company services
+  createWordSet(`shop factory market mart express city center centre group company services
   service solutions systems supply supplies goods trading international global digital tech apps media studio
   atelier club outlet depot works labs bank insurance cafe caffè coffee bar restaurant restaurante ristorante pizza
   pizzeria hotel bakery pharmacy bäckerei apotheke laden versicherung boulangerie pharmacie magasin farmacia

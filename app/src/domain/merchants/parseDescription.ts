@@ -1,17 +1,19 @@
+import {
+  CONNECTOR_WORDS,
+  NAME_PREPOSITIONS,
+  PAYMENT_WORDS,
+  PROCESSOR_WORDS,
+  QUALIFIER_WORDS,
+} from '@tallyroll/common/categorization/paymentWords';
 import { foldText } from '@tallyroll/common/text';
 
 import {
   CITY_NAMES,
   CITY_PREFIXES,
-  CONNECTOR_WORDS,
   COUNTRY_CODES,
   DANGLING_WORDS,
   LEADING_LEGAL_FORMS,
-  NAME_PREPOSITIONS,
   PARTICLES,
-  PAYMENT_WORDS,
-  PROCESSOR_WORDS,
-  QUALIFIER_WORDS,
   REFERENCE_WORDS,
   STATE_CODES,
   TRAILING_LEGAL_FORMS,
@@ -27,7 +29,8 @@ export interface ParsedDescription {
 
 /** Separates columns, padded fields, and the location in "REWE//Berlin/DE". */
 const SEGMENT_SEPARATOR_PATTERN = / [·|–—-] |\s{3}|\/\/|[\n\\;]/;
-const WORD_SEPARATOR_PATTERN = /[\s"«»“”„,()]+/g;
+/** Also drops the "SEPA-" of "SEPA-Lastschrift". Other hyphens belong to names. */
+const WORD_SEPARATOR_PATTERN = /(?:[\s"«»“”„,()]|^sepa-)+/gi;
 const KEY_PUNCTUATION_PATTERN = /[.:]/g;
 /** An asterisk between words, as opposed to the asterisks of a card mask. */
 const PROCESSOR_SEPARATOR_PATTERN = /(^|[^*\d])\*(?!\*)/g;

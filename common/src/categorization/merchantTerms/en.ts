@@ -18,7 +18,7 @@ export const en: TermTable<CategoryKey> = {
     plumbing, plumber, veterinar*, pet shop, pet store, pet supplies, diy`,
   health: `pharmacy, chemist, drugstore, clinic, hospital, medical, dental, dentist*, doctor, optician,
     optometr*, physio*, urgent care, healthcare, health insurance, gym, fitness, yoga, pilates`,
-  personalCare: `barber*, salon, hairdress*, ?hair, ?nail, beauty, cosmetic, massage, day spa`,
+  personalCare: `salon, hairdress*, ?hair, ?nail, beauty, cosmetic, massage, day spa, barber, barbershop`,
   shopping: `?shop, ?store, boutique, clothing, apparel, ?fashion, shoes, footwear, electronics, jewel*,
     bookshop, bookstore, ?books, toys, florist, stationery, department store, ?outlet`,
   entertainment: `cinema, theatre, theater, museum, concert, bowling, ?zoo, aquarium, theme park, nightclub,

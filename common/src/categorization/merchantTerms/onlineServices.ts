@@ -19,7 +19,7 @@ export const onlineServices: TermTable<CategoryKey> = {
     apple music, apple tv, itunes, icloud, dropbox, adobe, microsoft, openai, chatgpt, github, patreon,
     substack, canva, 1password, nordvpn, namecheap, godaddy, nytimes, canal plus, globoplay, megogo, sweet.tv,
     кинопоиск, kinopoisk, яндекс плюс, yandex plus, okko.tv, game pass, uber one`,
-  travel: `airbnb, ^booking, booking.com, expedia, agoda, vrbo, trip.com, hostelworld, edreams, decolar, aviasales,
+  travel: `airbnb, ^booking, expedia, agoda, vrbo, trip.com, hostelworld, edreams, decolar, aviasales,
     getyourguide`,
   education: `udemy, coursera, duolingo, babbel, skillshare, preply, skyeng, skillbox`,
 };
