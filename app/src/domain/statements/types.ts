@@ -26,8 +26,9 @@ export const COLUMN_ROLES = [
   /** A fee that the amount does not include. */
   'fee',
   'status',
-  /** The bank's transaction type or category, which can mark a cash withdrawal. */
+  /** The bank's own transaction type and category, which can mark a cash withdrawal. */
   'type',
+  'category',
   'mcc',
 ] as const;
 
@@ -42,6 +43,7 @@ export interface StatementMapping {
   /** For files that name both parties: the columns that name the other party, by the direction of the row. */
   partyColumns?: { payee: number; payer: number };
   dateOrder: DateOrder;
+  /** For amount columns whose own cells fit both separators. */
   decimalSeparator: DecimalSeparator;
   /** True for card statements that list purchases as positive amounts. */
   isSpendingPositive: boolean;
@@ -80,8 +82,11 @@ export interface UnparseableRow {
   offendingCell: string;
 }
 
-/** `title` covers title, header and footer rows; `balance` covers balances and totals. */
-export type SkipReason = 'declined' | 'reverted' | 'balance' | 'title';
+/**
+ * `title` covers title, header and footer rows; `balance` covers balances and totals;
+ * the text of a `continuation` row is part of the description of the row above it.
+ */
+export type SkipReason = 'declined' | 'reverted' | 'balance' | 'title' | 'continuation';
 
 /** A row that is not a transaction. */
 export interface SkippedRow {
@@ -104,6 +109,8 @@ export interface StatementLayout {
   /** Index of the first row after the title and header rows. */
   firstDataRowIndex: number;
   columnCount: number;
+  /** Empty for a file without a header. */
+  columnNames: string[];
   /** Equal for files with the same header: the key for a remembered mapping. Null without a header. */
   headerSignature: string | null;
   mapping: StatementMapping;

@@ -1,0 +1,137 @@
+import {
+  type DecimalSeparator,
+  findDecimalSeparator,
+  guessDecimalSeparator,
+} from '@tallyroll/common/amountText';
+import { getCurrencyExponent } from '@tallyroll/common/currencies';
+
+import { isTransactionLike } from './detection/cellShapes';
+import { type AmountColumns, detectAmountColumns } from './detection/detectAmountColumns';
+import { detectCurrency, detectCurrencyColumns } from './detection/detectCurrency';
+import { detectDateColumns, detectDateOrder } from './detection/detectDates';
+import { detectDirectionColumn, detectSpendingPositive } from './detection/detectSign';
+import { detectTextColumns } from './detection/detectTextColumns';
+import { findHeader, getHeaderSignature, type Header, isHeaderRow } from './detection/findHeader';
+import { type ColumnProfile, profileColumns } from './detection/profileColumns';
+import { findMostCommon } from './detection/statistics';
+import { isBalanceDescription } from './parsing/isBalanceDescription';
+import { sampleRows } from './sampleRows';
+import { StatementError } from './StatementError';
+import {
+  COLUMN_ROLES,
+  type ColumnRole,
+  type StatementLayout,
+  type StatementMapping,
+  type StatementTable,
+} from './types';
+
+const MAX_CURRENCY_TITLE_ROW_COUNT = 30;
+
+/** Samples the rows under `header`, up to a different header, without title, balance and footer rows. */
+function sampleTransactions(
+  rows: readonly string[][],
+  startIndex: number,
+  header: Header | null,
+): string[][] {
+  const sample = sampleRows(rows, startIndex);
+  const signature = header && getHeaderSignature(header.names);
+  const transactions: string[][] = [];
+  for (const cells of sample) {
+    if (isTransactionLike(cells)) {
+      if (!cells.some(isBalanceDescription)) transactions.push(cells);
+    } else if (header && isHeaderRow(cells) && getHeaderSignature(cells) !== signature) break;
+  }
+  return transactions.length > 0 ? transactions : sample;
+}
+
+function detectDecimalSeparator(amountColumns: AmountColumns, currency: string | null): DecimalSeparator {
+  const { amount, debit, credit, balance, originalAmount } = amountColumns;
+  const digitTexts = [amount, debit, credit, balance, originalAmount].map((column) =>
+    (column?.amounts ?? []).flatMap((cell) => cell?.digits ?? []),
+  );
+  for (const texts of digitTexts) {
+    const separator = findMostCommon(texts.flatMap((digits) => findDecimalSeparator(digits) ?? []));
+    if (separator) return separator;
+  }
+  // Every amount is an integer or looks like "1.234", which has decimals only in a three-decimal currency.
+  const digits = digitTexts.flat().find((text) => /[.,]/.test(text)) ?? '';
+  if (currency !== null && getCurrencyExponent(currency) === 3) return digits.includes(',') ? ',' : '.';
+  return guessDecimalSeparator(digits);
+}
+
+function toColumnIndexes(profiles: Partial<Record<ColumnRole, ColumnProfile>>): StatementMapping['columns'] {
+  return Object.fromEntries(
+    COLUMN_ROLES.flatMap((role) => (profiles[role] ? [[role, profiles[role].index]] : [])),
+  );
+}
+
+/**
+ * Finds the header and proposes a mapping, from a sample of rows. `accountCurrency` settles a symbol such as "$".
+ * A table whose columns are not recognised gets an incomplete mapping, for the user to finish.
+ */
+export function detectLayout(
+  { rows }: Pick<StatementTable, 'rows'>,
+  accountCurrency: string | null = null,
+): StatementLayout {
+  const header = findHeader(rows);
+  const firstDataRowIndex = header ? header.rowIndex + header.rowCount : 0;
+  const sample = sampleTransactions(rows, firstDataRowIndex, header);
+  if (!sample.some((cells) => cells.filter((cell) => /\d/.test(cell)).length >= 2)) {
+    throw new StatementError('noTransactions', 'No row of the file has both a date and an amount');
+  }
+  const columnNames = header?.names ?? [];
+  const columnCount = Math.max(columnNames.length, ...sample.map((cells) => cells.length));
+  const profiles = profileColumns(sample, columnNames, columnCount);
+
+  const dateColumns = detectDateColumns(profiles);
+  const otherColumns = profiles.filter((profile) => !dateColumns.includes(profile));
+  const amountColumns = detectAmountColumns(otherColumns);
+  const currencyColumns = detectCurrencyColumns(otherColumns, amountColumns);
+  const direction = detectDirectionColumn(otherColumns, sample, amountColumns.amount);
+  const assignedColumns = [...Object.values(amountColumns), ...Object.values(currencyColumns), direction];
+  const { descriptionColumns, partyColumns, ...textColumns } = detectTextColumns(
+    otherColumns.filter((profile) => !assignedColumns.includes(profile)),
+  );
+
+  const titleRowCount = header?.rowIndex ?? Math.max(0, rows.indexOf(sample[0]!));
+  const titleRows = rows.slice(0, Math.min(titleRowCount, MAX_CURRENCY_TITLE_ROW_COUNT));
+  const currency = detectCurrency(amountColumns, currencyColumns.currency, titleRows, accountCurrency);
+  const [date, fallbackDate] = dateColumns;
+  const dateIndexes = dateColumns.map(({ index }) => index);
+  const { dateOrder, dateAmbiguity } = detectDateOrder(
+    rows,
+    firstDataRowIndex,
+    dateIndexes,
+    date?.filledTexts ?? [],
+  );
+  const signTextColumns = profiles.filter(
+    (profile) => descriptionColumns.includes(profile.index) || profile === textColumns.category,
+  );
+
+  return {
+    headerRowIndex: header?.rowIndex ?? null,
+    firstDataRowIndex,
+    columnCount,
+    columnNames,
+    headerSignature: header && getHeaderSignature(columnNames),
+    dateAmbiguity,
+    mapping: {
+      columns: toColumnIndexes({
+        date,
+        fallbackDate,
+        direction,
+        ...amountColumns,
+        ...currencyColumns,
+        ...textColumns,
+      }),
+      descriptionColumns,
+      ...(partyColumns && { partyColumns }),
+      dateOrder,
+      decimalSeparator: detectDecimalSeparator(amountColumns, currency),
+      isSpendingPositive:
+        !direction &&
+        detectSpendingPositive(amountColumns, signTextColumns, [...columnNames, ...titleRows.flat()]),
+      currency,
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import {
+  type AmountTextParts,
+  guessDecimalSeparator,
+  normalizeDigits,
+  splitAmountText,
+} from '@tallyroll/common/amountText';
+
+import { cleanCell } from '../parsing/cellText';
+import { parseNumberDate, parseWrittenDate } from '../parsing/dateText';
+
+const MAX_AMOUNT_TEXT_LENGTH = 40;
+/** Longer runs of digits are account or reference numbers. */
+const MAX_INTEGER_DIGIT_COUNT = 12;
+const DATE_SHAPE_PATTERN = /\d\D+\d/;
+
+export interface AmountCell extends AmountTextParts {
+  /** The signed value, read with the separators that the cell alone suggests. */
+  value: number;
+}
+
+export function isWrittenDate(text: string): boolean {
+  if (text.length < 6 || !DATE_SHAPE_PATTERN.test(text)) return false;
+  return (
+    parseWrittenDate(text, 'DMY') !== null ||
+    parseWrittenDate(text, 'MDY') !== null ||
+    parseWrittenDate(text, 'YMD') !== null
+  );
+}
+
+export function isNumberDate(text: string): boolean {
+  return parseNumberDate(text, 'DMY') !== null || parseNumberDate(text, 'MDY') !== null;
+}
+
+export function readAmountCell(text: string): AmountCell | null {
+  const parts = text.length > MAX_AMOUNT_TEXT_LENGTH ? null : splitAmountText(text);
+  const magnitude = parts && normalizeDigits(parts.digits, guessDecimalSeparator(parts.digits));
+  if (!parts || magnitude === null || Number(magnitude) >= 10 ** MAX_INTEGER_DIGIT_COUNT) return null;
+  return { ...parts, value: Number(magnitude) * (parts.sign || 1) };
+}
+
+/** True if one cell is a date and another is an amount. */
+export function isTransactionLike(cells: readonly string[]): boolean {
+  if (cells.length < 2) return false;
+  const texts = cells.map(cleanCell);
+  const dateIndex = texts.findIndex((text) => isNumberDate(text) || isWrittenDate(text));
+  return dateIndex >= 0 && texts.some((text, index) => index !== dateIndex && readAmountCell(text) !== null);
+}

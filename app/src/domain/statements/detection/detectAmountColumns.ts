@@ -1,0 +1,152 @@
+import { countBalanceSteps, getValues, negateValues, subtractMagnitudes } from './balances';
+import { classifyNumberHeader } from './headerKeywords';
+import type { ColumnProfile } from './profileColumns';
+import { countMatches, findBest } from './statistics';
+
+const AMOUNT_KINDS = ['accountAmount', 'amountBeforeFee', 'amount', 'transactionAmount'] as const;
+
+/** Only the leading rows of a sample are neighbours, so only they can show a running balance. */
+const MAX_EXPECTED_STEP_COUNT = 10;
+
+type NumberKind = ReturnType<typeof classifyNumberHeader>;
+
+export type AmountColumns = Partial<
+  Record<'amount' | 'debit' | 'credit' | 'originalAmount' | 'fee' | 'mcc' | 'balance', ColumnProfile>
+>;
+
+function countNonZero({ amounts }: ColumnProfile): number {
+  return countMatches(amounts, (amount) => amount?.value);
+}
+
+export function hasNegativeAmount({ amounts }: ColumnProfile): boolean {
+  return amounts.some((amount) => amount !== null && amount.value < 0);
+}
+
+/** Counts the cells with a sign, separator or symbol, which reference numbers lack. */
+function countMoneyLike({ amounts }: ColumnProfile): number {
+  return countMatches(
+    amounts,
+    (amount) => amount?.value && (amount.sign || amount.currencySymbol || /[.,]/.test(amount.digits)),
+  );
+}
+
+/** True if no row fills both columns, as with debits and credits. */
+function areExclusive(left: ColumnProfile, right: ColumnProfile): boolean {
+  return left.amounts.every((amount, index) => !amount?.value || !right.amounts[index]?.value);
+}
+
+function isBalanceOf(balance: ColumnProfile, amount: ColumnProfile): boolean {
+  const balances = getValues(balance);
+  const values = getValues(amount);
+  const stepCount = Math.max(
+    countBalanceSteps(values, balances),
+    countBalanceSteps(negateValues(values), balances),
+  );
+  return stepCount > 0 && stepCount >= (Math.min(countNonZero(amount), MAX_EXPECTED_STEP_COUNT) - 1) / 2;
+}
+
+function orderDebitAndCredit(
+  left: ColumnProfile,
+  right: ColumnProfile,
+  balance?: ColumnProfile,
+): AmountColumns {
+  const leftIsCredit =
+    hasNegativeAmount(left) !== hasNegativeAmount(right)
+      ? hasNegativeAmount(right) && countNonZero(right) >= countNonZero(left)
+      : balance !== undefined &&
+        countBalanceSteps(subtractMagnitudes(getValues(left), getValues(right)), getValues(balance)) >
+          countBalanceSteps(subtractMagnitudes(getValues(right), getValues(left)), getValues(balance));
+  return leftIsCredit ? { debit: right, credit: left, balance } : { debit: left, credit: right, balance };
+}
+
+/** For columns whose names say nothing: a running balance, a debit and credit pair, or the likeliest amount. */
+function detectByValues(columns: readonly ColumnProfile[], namedBalance?: ColumnProfile): AmountColumns {
+  const moneyColumns = columns.filter((column) => countMoneyLike(column) > 0);
+  const candidates = moneyColumns.length > 0 ? moneyColumns : columns;
+  const balance =
+    namedBalance ??
+    candidates.find((column) => candidates.some((other) => other !== column && isBalanceOf(column, other)));
+  const amountCandidates = candidates.filter((column) => column !== balance);
+
+  const left = amountCandidates.find((column, index) => {
+    const next = amountCandidates[index + 1];
+    return next?.index === column.index + 1 && areExclusive(column, next);
+  });
+  if (left) return orderDebitAndCredit(left, amountCandidates[amountCandidates.indexOf(left) + 1]!, balance);
+
+  const confirmedAmount = balance && amountCandidates.find((column) => isBalanceOf(balance, column));
+  const amount =
+    confirmedAmount ??
+    findBest(amountCandidates, (column) => countMoneyLike(column) + Number(hasNegativeAmount(column)) / 2);
+  return { amount, balance };
+}
+
+/** The balance shows whether the amount includes the fee. Without one, a fee beside the amount is separate. */
+function isSeparateFee(fee: ColumnProfile, { amount, balance }: AmountColumns): boolean {
+  if (!amount) return false;
+  const amountKind = classifyNumberHeader(amount.headerText);
+  if (amountKind === 'amountBeforeFee') return true;
+  if (balance) {
+    const values = getValues(amount);
+    const separateCount = countBalanceSteps(subtractMagnitudes(values, getValues(fee)), getValues(balance));
+    const includedCount = countBalanceSteps(values, getValues(balance));
+    if (separateCount !== includedCount) return separateCount > includedCount;
+  }
+  return amountKind !== 'accountAmount' && fee.index === amount.index + 1;
+}
+
+/** Merchant category codes under another name, such as a "transaction type" of 5411. */
+function holdsMerchantCodes({ headerText, filledTexts }: ColumnProfile): boolean {
+  const codeCount = countMatches(filledTexts, (text) => /^[3-9]\d{3}$/.test(text));
+  return /тип|categor|категор/.test(headerText) && codeCount > filledTexts.length / 2;
+}
+
+export function detectAmountColumns(profiles: readonly ColumnProfile[]): AmountColumns {
+  const columns = profiles.filter(({ shape }) => shape === 'number' || shape === 'empty');
+  const kinds = columns.map(({ headerText }) => classifyNumberHeader(headerText));
+  const findColumns = (kind: NumberKind) => columns.filter((_, index) => kinds[index] === kind);
+  const findFullest = (kind: NumberKind) => findBest(findColumns(kind), countNonZero);
+
+  const balance = findFullest('balance');
+  const debit = findFullest('debit');
+  const credit = findFullest('credit');
+  const namedAmounts = AMOUNT_KINDS.flatMap(findColumns).filter((column) => column.shape === 'number');
+  const fullestCount = Math.max(...namedAmounts.map(countNonZero));
+  const fullAmounts = namedAmounts.filter((column) => countNonZero(column) > fullestCount / 2);
+  // Of equal names such as "Valor (US$)" and "Valor (R$)", the balance picks one; otherwise the fullest does.
+  const bestKind = fullAmounts[0] && classifyNumberHeader(fullAmounts[0].headerText);
+  const amount =
+    findBest(
+      fullAmounts.filter((column) => classifyNumberHeader(column.headerText) === bestKind),
+      (column) =>
+        countNonZero(column) + (balance ? countBalanceSteps(getValues(column), getValues(balance)) : 0),
+    ) ?? namedAmounts[0];
+  const pairCount = (debit ? countNonZero(debit) : 0) + (credit ? countNonZero(credit) : 0);
+  const prefersAmount =
+    amount !== undefined &&
+    (pairCount < countNonZero(amount) / 2 ||
+      (hasNegativeAmount(amount) && bestKind !== 'transactionAmount' && countNonZero(amount) >= pairCount));
+
+  const original = findFullest('original');
+  let result: AmountColumns;
+  if (pairCount > 0 && !prefersAmount) result = { debit, credit, balance };
+  else if (amount) result = { amount, balance };
+  else {
+    result = detectByValues(
+      findColumns(undefined).filter(({ shape }) => shape === 'number'),
+      balance,
+    );
+    if (!result.amount && !result.debit)
+      result.amount = original ?? findBest(findColumns('ignored').filter(countMoneyLike), countMoneyLike);
+  }
+
+  const fee = findFullest('fee');
+  return {
+    ...result,
+    originalAmount: [original, ...findColumns('transactionAmount')].find(
+      (column) => column && column !== result.amount,
+    ),
+    fee: fee && isSeparateFee(fee, result) ? fee : undefined,
+    mcc: findFullest('mcc') ?? columns.find(holdsMerchantCodes),
+  };
+}

@@ -1,0 +1,92 @@
+import { toKeywordText } from '../keywords';
+import { classifyStatus } from '../parsing/rowKeywords';
+import type { StatementMapping } from '../types';
+import { classifyTextHeader } from './headerKeywords';
+import type { ColumnProfile } from './profileColumns';
+import { countMatches, findBest } from './statistics';
+
+const RANK_BY_TEXT_KIND = { party: 0, payee: 0, payer: 0, description: 1, detail: 2, unknown: 3, type: 4 };
+const WORD_PATTERN = /(?:^|[^\d_])[A-Za-zÀ-žА-яЄІЇєії]{3}/;
+/** One token of letters and digits, such as a transaction id or an IBAN. */
+const IDENTIFIER_PATTERN = /^(?=.*\d.*\d.*\d)[\w*-]+$/;
+const MAX_STATUS_LENGTH = 30;
+const MAX_STATUS_VALUE_COUNT = 8;
+
+type TextKind = NonNullable<ReturnType<typeof classifyTextHeader>> | 'unknown';
+
+export interface TextColumns extends Pick<StatementMapping, 'descriptionColumns' | 'partyColumns'> {
+  status?: ColumnProfile;
+  type?: ColumnProfile;
+  category?: ColumnProfile;
+}
+
+function holdsWords({ filledTexts }: ColumnProfile): boolean {
+  const wordCellCount = countMatches(
+    filledTexts,
+    (text) => WORD_PATTERN.test(text) && !IDENTIFIER_PATTERN.test(text),
+  );
+  return wordCellCount > 0 && wordCellCount >= filledTexts.length / 3;
+}
+
+/** The length of all distinct values: high for a description, low for a repeated label. */
+function measureVariety({ filledTexts }: ColumnProfile): number {
+  return [...new Set(filledTexts)].join('').length;
+}
+
+function getStatusShare({ filledTexts }: ColumnProfile): number {
+  const values = [...new Set(filledTexts)];
+  if (values.length === 0 || values.length > MAX_STATUS_VALUE_COUNT) return 0;
+  const isStatus = (text: string) => text.length <= MAX_STATUS_LENGTH && classifyStatus(toKeywordText(text));
+  return countMatches(values, isStatus) / values.length;
+}
+
+export function detectTextColumns(profiles: readonly ColumnProfile[]): TextColumns {
+  const columns = profiles.filter(({ shape }) => shape === 'text' || shape === 'empty');
+  const kinds = new Map(
+    columns.map((column) => [column, classifyTextHeader(column.headerText) ?? 'unknown'] as const),
+  );
+  const findColumns = (kind: TextKind) => columns.filter((column) => kinds.get(column) === kind);
+
+  const status =
+    findBest(findColumns('status'), getStatusShare) ??
+    findColumns('unknown').find((column) => getStatusShare(column) === 1 && columns.length > 1);
+  const [payee] = findColumns('payee');
+  const [payer] = findColumns('payer');
+  const partyColumns = payee && payer ? { payee: payee.index, payer: payer.index } : undefined;
+
+  const getRank = (column: ColumnProfile) =>
+    RANK_BY_TEXT_KIND[kinds.get(column) as keyof typeof RANK_BY_TEXT_KIND];
+  const hasNamedDescription = columns.some(
+    (column) => getRank(column) <= RANK_BY_TEXT_KIND.description && column.shape === 'text',
+  );
+  const isDescriptive = (column: ColumnProfile) => {
+    if (getRank(column) === undefined || column === status) return false;
+    if (partyColumns && (column === payee || column === payer)) return false;
+    // A named column can be empty in the sample and filled elsewhere in the file.
+    if (column.shape === 'empty') return getRank(column) <= RANK_BY_TEXT_KIND.detail;
+    if (getRank(column) <= RANK_BY_TEXT_KIND.description) return true;
+    const isConstant =
+      column.filledTexts.length === column.texts.length && new Set(column.filledTexts).size === 1;
+    return holdsWords(column) && !(hasNamedDescription && isConstant && kinds.get(column) === 'unknown');
+  };
+  const descriptionColumns = columns
+    .filter(isDescriptive)
+    .sort(
+      (left, right) =>
+        getRank(left) - getRank(right) ||
+        (getRank(left) >= RANK_BY_TEXT_KIND.unknown ? measureVariety(right) - measureVariety(left) : 0),
+    );
+
+  if (!partyColumns && !descriptionColumns.some(({ shape }) => shape === 'text')) {
+    const mostVaried = findBest(columns.filter(holdsWords), measureVariety);
+    if (mostVaried) descriptionColumns.unshift(mostVaried);
+  }
+
+  return {
+    descriptionColumns: descriptionColumns.map(({ index }) => index),
+    partyColumns,
+    status,
+    type: findBest(findColumns('type'), (column) => -measureVariety(column) || -Infinity),
+    category: findBest(findColumns('category'), measureVariety),
+  };
+}

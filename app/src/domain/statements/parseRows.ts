@@ -1,0 +1,109 @@
+import type { ChunkedTask } from '../runInChunks';
+import { isTransactionLike } from './detection/cellShapes';
+import { getHeaderSignature, isHeaderRow } from './detection/findHeader';
+import { detectLayout } from './detectLayout';
+import { appendDescription, createRowParser } from './parsing/createRowParser';
+import { sampleRows } from './sampleRows';
+import type { ParsedStatement, StatementLayout, StatementTable } from './types';
+
+const CHUNK_ROW_COUNT = 500;
+const SECTION_SAMPLE_ROW_COUNT = 100;
+/** Bounds the detection work; a real file has one section for each account or card. */
+const MAX_SECTION_COUNT = 20;
+
+/** Detects the columns of a later table in the same file, such as a card's rows under an account's. */
+function detectSectionLayout(
+  sectionRows: string[][],
+  fileLayout: StatementLayout,
+  accountCurrency: string,
+): StatementLayout {
+  const layout = detectLayout({ rows: sectionRows }, accountCurrency);
+  const { dateOrder, currency } = fileLayout.mapping;
+  return {
+    ...layout,
+    mapping: { ...layout.mapping, dateOrder, currency: layout.mapping.currency ?? currency },
+  };
+}
+
+/** Returns the text of a row that fills only description columns, and so continues the row above it. */
+function readContinuation(cells: readonly string[], { mapping }: StatementLayout): string {
+  const isContinuation = cells.every(
+    (cell, index) => cell.trim() === '' || (index > 0 && mapping.descriptionColumns.includes(index)),
+  );
+  return isContinuation ? cells.join(' ') : '';
+}
+
+/** Headerless exports state the balance in a first or last row that is shorter and names only the account. */
+function isUnlabelledBalance({ rows }: StatementTable, rowIndex: number, description: string): boolean {
+  if (rowIndex !== 0 && rowIndex !== rows.length - 1) return false;
+  const innerRow = rows[rowIndex === 0 ? 1 : rowIndex - 1];
+  return (
+    innerRow !== undefined && rows[rowIndex]!.length < innerRow.length && !/[^\d\s]{3}/.test(description)
+  );
+}
+
+/** Reads every row of `table` under `layout.mapping`. Rows that name no currency get `accountCurrency`. */
+export function* parseRows(
+  table: StatementTable,
+  layout: StatementLayout,
+  accountCurrency: string,
+): ChunkedTask<ParsedStatement> {
+  const { rows, lineNumbers } = table;
+  const statement: ParsedStatement = { rows: [], unparseableRows: [], skippedRows: [] };
+  let parseRow = createRowParser(layout, sampleRows(rows, layout.firstDataRowIndex), accountCurrency);
+  const parserBySignature = new Map([[layout.headerSignature, parseRow]]);
+
+  function startSection(headerIndex: number): void {
+    const signature = getHeaderSignature(rows[headerIndex]!);
+    if (!parserBySignature.has(signature) && parserBySignature.size < MAX_SECTION_COUNT) {
+      const sectionRows = rows.slice(headerIndex, headerIndex + SECTION_SAMPLE_ROW_COUNT);
+      if (!isTransactionLike(sectionRows[1] ?? [])) return;
+      const sectionLayout = detectSectionLayout(sectionRows, layout, accountCurrency);
+      parserBySignature.set(signature, createRowParser(sectionLayout, sectionRows, accountCurrency));
+    }
+    parseRow = parserBySignature.get(signature) ?? parseRow;
+  }
+
+  for (let rowIndex = 0; rowIndex < layout.firstDataRowIndex; rowIndex++) {
+    statement.skippedRows.push({
+      lineNumber: lineNumbers[rowIndex]!,
+      cells: rows[rowIndex]!,
+      reason: 'title',
+    });
+  }
+
+  let continuedRowIndex = -1;
+  for (let rowIndex = layout.firstDataRowIndex; rowIndex < rows.length; rowIndex++) {
+    if (rowIndex % CHUNK_ROW_COUNT === 0) yield rowIndex / rows.length;
+    const cells = rows[rowIndex]!;
+    const lineNumber = lineNumbers[rowIndex]!;
+    const { row, unparseableRow, skippedRow } = parseRow(cells, lineNumber);
+    if (row) {
+      if (layout.headerRowIndex === null && isUnlabelledBalance(table, rowIndex, row.description)) {
+        statement.skippedRows.push({ lineNumber, cells, reason: 'balance' });
+        continue;
+      }
+      statement.rows.push(row);
+      continuedRowIndex = rowIndex;
+    } else if (unparseableRow) {
+      statement.unparseableRows.push(unparseableRow);
+    } else if (isHeaderRow(cells)) {
+      statement.skippedRows.push({ lineNumber, cells, reason: 'title' });
+      startSection(rowIndex);
+    } else {
+      const continuation =
+        skippedRow.reason === 'title' &&
+        continuedRowIndex === rowIndex - 1 &&
+        readContinuation(cells, layout);
+      const previousRow = statement.rows.at(-1);
+      if (continuation && previousRow) {
+        previousRow.description = appendDescription(previousRow.description, continuation);
+        continuedRowIndex = rowIndex;
+      }
+      statement.skippedRows.push(
+        continuation && previousRow ? { ...skippedRow, reason: 'continuation' } : skippedRow,
+      );
+    }
+  }
+  return statement;
+}

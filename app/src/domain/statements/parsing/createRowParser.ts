@@ -1,0 +1,162 @@
+import { isCashWithdrawalMcc } from '@tallyroll/common/categorization/mcc';
+
+import { isTransactionLike } from '../detection/cellShapes';
+import { toKeywordText } from '../keywords';
+import { memoize } from '../memoize';
+import {
+  DESCRIPTION_SEPARATOR,
+  type ParsedRow,
+  type SkippedRow,
+  type SkipReason,
+  type StatementLayout,
+  type UnparseableRow,
+} from '../types';
+import { describesCashWithdrawal, describesWithdrawalFee, isCashWithdrawalType } from './cashWithdrawals';
+import { cleanCell, collapseWhitespace } from './cellText';
+import { createDateReader } from './createDateReader';
+import { type CellError, createMoneyReader } from './createMoneyReader';
+import { isBalanceDescription } from './isBalanceDescription';
+import { classifyStatus, hasSummaryKeyword } from './rowKeywords';
+
+/** The digits that an unquoted "12,50" or "1,234.50" leaves in the next cell of a comma-separated row. */
+const AMOUNT_REMAINDER_PATTERN = /^\d{1,3}(?:\.\d+)?$/;
+
+export type RowResult =
+  | { row: ParsedRow; unparseableRow?: never; skippedRow?: never }
+  | { row?: never; unparseableRow: UnparseableRow; skippedRow?: never }
+  | { row?: never; unparseableRow?: never; skippedRow: SkippedRow };
+
+export function appendDescription(description: string, cell: string | undefined): string {
+  if (!cell) return description;
+  const text = collapseWhitespace(cleanCell(cell));
+  if (description === '') return text;
+  return description.includes(text) ? description : description + DESCRIPTION_SEPARATOR + text;
+}
+
+function readMerchantCode(cell: string): string | null {
+  // A spreadsheet drops leading zeros, and some exports write "5411.0".
+  const digits = /^(\d{3,4})(?:[.,]0+)?$/.exec(cleanCell(cell))?.[1];
+  return digits === undefined ? null : digits.padStart(4, '0');
+}
+
+/** Returns a function that reads one row under `layout`. `sample` shows each column's conventions. */
+export function createRowParser(
+  { mapping, columnNames }: StatementLayout,
+  sample: readonly string[][],
+  accountCurrency: string,
+): (cells: string[], lineNumber: number) => RowResult {
+  const { descriptionColumns, partyColumns, columns } = mapping;
+  const {
+    date: dateIndex = -1,
+    fallbackDate = -1,
+    status = -1,
+    type = -1,
+    category = -1,
+    mcc = -1,
+  } = columns;
+  const amountIndexes = [columns.amount, columns.debit, columns.credit].filter(
+    (index) => index !== undefined,
+  );
+  const readDate = createDateReader(mapping.dateOrder);
+  const readMoney = createMoneyReader(mapping, sample, accountCurrency);
+  const readStatus = memoize((cell) => classifyStatus(toKeywordText(cell)) ?? 'posted');
+  const readMcc = memoize(readMerchantCode);
+  const isCashType = memoize(isCashWithdrawalType);
+  const headerCellCount = columnNames.length || Infinity;
+
+  function readDescription(cells: readonly string[], amount: number): string {
+    let description = '';
+    if (partyColumns) {
+      const payer = amount > 0 ? cleanCell(cells[partyColumns.payer]) : '';
+      description = appendDescription('', payer || cells[partyColumns.payee]);
+    }
+    for (const index of descriptionColumns) description = appendDescription(description, cells[index]);
+    return description || appendDescription('', cells[category]);
+  }
+
+  function isCashWithdrawal(
+    cells: readonly string[],
+    description: string,
+    merchantCode: string | null,
+  ): boolean {
+    const isMarkedByBank =
+      (merchantCode !== null && isCashWithdrawalMcc(merchantCode)) ||
+      (type >= 0 && isCashType(cells[type] ?? '')) ||
+      (category >= 0 && isCashType(cells[category] ?? ''));
+    return isMarkedByBank ? !describesWithdrawalFee(description) : describesCashWithdrawal(description);
+  }
+
+  /** Finds an amount that an unquoted comma has split in two, which makes the row longer than its header. */
+  function findSplitAmount(cells: readonly string[]): CellError | null {
+    if (cells.slice(headerCellCount).join('').trim() === '') return null;
+    const index = amountIndexes.find(
+      (amountIndex) => cells[amountIndex] && AMOUNT_REMAINDER_PATTERN.test(cells[amountIndex + 1] ?? ''),
+    );
+    return index === undefined
+      ? null
+      : { reason: 'invalidAmount', offendingCell: `${cells[index]},${cells[index + 1]}` };
+  }
+
+  /** A row without a date or an amount is a transaction only if it has the other, or digits in their cells. */
+  function findSkipReason(
+    cells: readonly string[],
+    hasDate: boolean,
+    amountError: CellError | null,
+  ): SkipReason | null {
+    const hasAmount = amountError === null;
+    const hasSummary = cells.some((cell) => hasSummaryKeyword(toKeywordText(cell)));
+    if (hasDate) return amountError?.reason === 'missingAmount' && hasSummary ? 'balance' : null;
+    const hasDateDigits = /^\W*\d/.test(cells[dateIndex] ?? '');
+    if (hasSummary && !hasDateDigits) return 'balance';
+    if (hasAmount || (hasDateDigits && /\d/.test(amountError.offendingCell))) return null;
+    // A transaction whose cells are shifted by a missing or extra delimiter must not pass for a title.
+    return isTransactionLike(cells) ? null : 'title';
+  }
+
+  function rejectRow(
+    cells: string[],
+    lineNumber: number,
+    hasDate: boolean,
+    amountError: CellError | null,
+  ): RowResult {
+    const reason = findSkipReason(cells, hasDate, amountError);
+    if (reason) return { skippedRow: { lineNumber, cells, reason } };
+    const dateText = cleanCell(cells[dateIndex]);
+    const dateError: CellError = {
+      reason: dateText ? 'invalidDate' : 'missingDate',
+      offendingCell: dateText,
+    };
+    return { unparseableRow: { lineNumber, cells, ...(hasDate && amountError ? amountError : dateError) } };
+  }
+
+  return (cells, lineNumber) => {
+    const rowStatus = status < 0 ? 'posted' : readStatus(cells[status] ?? '');
+    if (rowStatus === 'declined' || rowStatus === 'reverted') {
+      return { skippedRow: { lineNumber, cells, reason: rowStatus } };
+    }
+
+    const dateCell = cells[dateIndex] ?? '';
+    const date = readDate(dateCell) ?? (/\d/.test(dateCell) ? null : readDate(cells[fallbackDate] ?? ''));
+    const money = (cells.length > headerCellCount && findSplitAmount(cells)) || readMoney(cells);
+    if ('reason' in money) return rejectRow(cells, lineNumber, date !== null, money);
+    if (date === null) return rejectRow(cells, lineNumber, false, null);
+
+    const description = readDescription(cells, money.amount);
+    if (isBalanceDescription(description)) return { skippedRow: { lineNumber, cells, reason: 'balance' } };
+    const merchantCode = mcc < 0 ? null : readMcc(cells[mcc] ?? '');
+    return {
+      row: {
+        lineNumber,
+        date,
+        amount: money.amount,
+        currency: money.currency,
+        originalAmount: money.originalAmount,
+        originalCurrency: money.originalCurrency,
+        description,
+        mcc: merchantCode,
+        isPending: rowStatus === 'pending',
+        isCashWithdrawal: money.amount < 0 && isCashWithdrawal(cells, description, merchantCode),
+      },
+    };
+  };
+}
