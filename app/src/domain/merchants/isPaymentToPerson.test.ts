@@ -16,6 +16,7 @@ describe('isPaymentToPerson', () => {
 
   it.each([
     'Chidi Okafor',
+    'Chidi Okafor 2026',
     'CHIDI OKAFOR · Dinner',
     'Gift · Sarah Quill',
     'Maria Sá',

@@ -33,8 +33,8 @@ const BUSINESS_SIGN_PATTERN = /\.(?:com|net|org|io)\b|\b(?:sq|tst|sumup|zettle) 
 /** Private sellers appear under a one-word account name after these wallets. */
 const WALLET_PATTERN = /paypal|mercado ?pago|picpay/i;
 const SLAVIC_SURNAME_PATTERN = /.{3}(?:ов|ев|ова|ева|енко|чук|вич|вна)$/;
-/** A number or a state code such as card terminals print after the merchant. */
-const STORE_DETAIL_PATTERN = /^#?\d{2,5}$|^[a-z]{2}$/;
+/** A store number or a state code, which card terminals print after the merchant. A year is neither. */
+const STORE_DETAIL_PATTERN = /^(?!20\d\d$)#?\d{3,5}$|^[a-z]{2}$/;
 const CARD_WORDS = new Set(['card', 'carte', 'tarjeta', 'cartao', 'carta']);
 const BUSINESS_WORD_SETS = [BUSINESS_WORDS, DESCRIPTOR_WORDS, LEADING_LEGAL_FORMS, TRAILING_LEGAL_FORMS];
 

@@ -29,12 +29,14 @@ export interface ParsedDescription {
 
 /** Separates columns, padded fields, and the location in "REWE//Berlin/DE". */
 const SEGMENT_SEPARATOR_PATTERN = / [·|–—-] |\s{3}|\/\/|[\n\\;]/;
-/** Also drops the "SEPA-" of "SEPA-Lastschrift". Other hyphens belong to names. */
-const WORD_SEPARATOR_PATTERN = /(?:[\s"«»“”„,()]|^sepa-)+/gi;
+const SEPA_PREFIX_PATTERN = /^sepa-/i;
+const WORD_SEPARATOR_PATTERN = /[\s"«»“”„,()]+/g;
 const KEY_PUNCTUATION_PATTERN = /[.:]/g;
 /** An asterisk between words, as opposed to the asterisks of a card mask. */
 const PROCESSOR_SEPARATOR_PATTERN = /(^|[^*\d])\*(?!\*)/g;
 const PROCESSOR_PATTERN = /(?:^|\s)([a-z]{2,11}) ?[*_] ?(?=[^\s*\d])/i;
+/** Most words match this pattern, which is much cheaper than the two below. X can start a card mask. */
+const PLAIN_WORD_PATTERN = /^[A-WYZa-wyzÀ-ӿ][A-Za-zÀ-ӿ]*$/;
 /** A date, a time, a card mask, a word with 4 digits, or punctuation alone. */
 const NUMBER_PATTERN = /\d(?:\D?\d){3}|^\d\d?[./:-]\d|^[#№•*]|^x{4}|^[-–—/.:+]+$/i;
 /** After the first word of a name, also a store number, a short code or a labelled field such as "ID:". */
@@ -42,10 +44,12 @@ const REFERENCE_PATTERN = /\d\D*\d\D*\d|\d[a-z]+\d|^(?:des|id|indn|ref):/i;
 const LEADING_DIGIT_PATTERN = /^\d/;
 
 function isNumber(word: string | undefined): boolean {
-  return word !== undefined && NUMBER_PATTERN.test(word);
+  return word !== undefined && !PLAIN_WORD_PATTERN.test(word) && NUMBER_PATTERN.test(word);
 }
 
 function removeProcessor(segment: string): string {
+  if (!segment.includes('*') && !segment.includes('_')) return segment;
+
   const match = PROCESSOR_PATTERN.exec(segment);
   const hasProcessor = match !== null && PROCESSOR_WORDS.has(match[1]!.toLowerCase());
   return (hasProcessor ? segment.replace(match[0], ' ') : segment).replace(
@@ -81,6 +85,7 @@ function findNameEnd(words: string[], keys: string[], start: number): number {
     const key = keys[index]!;
     const isDate = key === 'on' && LEADING_DIGIT_PATTERN.test(keys[index + 1] ?? '');
     if (TRAILING_LEGAL_FORMS.has(key) || REFERENCE_WORDS.has(key) || isDate) return index;
+    if (PLAIN_WORD_PATTERN.test(word)) continue;
     if (isNumber(word) || REFERENCE_PATTERN.test(word)) {
       return index > start + 1 && DANGLING_WORDS.has(keys[index - 1]!) ? index - 1 : index;
     }
@@ -102,7 +107,10 @@ function excludeLocation(keys: string[], start: number, end: number): number {
 }
 
 function parseSegment(segment: string): ParsedDescription | null {
-  const text = removeProcessor(segment).replace(WORD_SEPARATOR_PATTERN, ' ').trim();
+  const text = removeProcessor(segment)
+    .replace(SEPA_PREFIX_PATTERN, '')
+    .replace(WORD_SEPARATOR_PATTERN, ' ')
+    .trim();
   if (!text) return null;
 
   const words = text.split(' ');
