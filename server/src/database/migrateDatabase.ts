@@ -14,5 +14,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
     advisoryLockMode: 'wait',
     // A failure rejects, and the caller reports it.
     log: () => {},
+  }).catch((cause: unknown) => {
+    throw new Error('Cannot migrate the database at DATABASE_URL', { cause });
   });
 }

@@ -5,7 +5,7 @@ export type RateSource = (typeof RATE_SOURCES)[number];
 export interface DailyRates {
   source: RateSource;
   date: string;
-  /** By currency, as published: units per euro for `ecb`, hryvnias per unit for `nbu`. Includes the bank's own currency at 1. */
+  /** By currency: units per euro for `ecb`, hryvnias per unit for `nbu`. The bank's own currency is 1. */
   rates: Record<string, number>;
 }
 
