@@ -1,0 +1,100 @@
+import { isKnownItem } from './knownNames';
+import { findPredecessor, hasRole, type Lexeme } from './lexeme';
+import type { Vocabulary } from './vocabulary/Vocabulary';
+
+const CAPITALIZED_PATTERN = /^\p{Lu}/u;
+const LOWER_CASE_WORD_PATTERN = /(?:^|\s)\p{Ll}/u;
+const SENTENCE_START_PATTERN = /(?:^|[.?!:]\s)[\s¿¡"«]*$/;
+const APOSTROPHE_PATTERN = /^['’ʼ`]$/;
+const JOINER_PATTERN = /^['’ʼ`.-]?$/;
+
+/** Joins `first` to `last` into one term, spelled as in `question`. */
+function createTerm(question: string, first: Lexeme, last: Lexeme): Lexeme {
+  return {
+    start: first.start,
+    end: last.end,
+    text: question.slice(first.start, last.end),
+    roles: [],
+    isTerm: true,
+    isBrand: first.isBrand || last.isBrand,
+    isProperNoun: first.isProperNoun || last.isProperNoun,
+  };
+}
+
+function markProperNouns(question: string, lexemes: Lexeme[], vocabulary: Vocabulary): Lexeme[] {
+  if (vocabulary.capitalizesNouns || !LOWER_CASE_WORD_PATTERN.test(question)) return lexemes;
+  return lexemes.map((lexeme) => ({
+    ...lexeme,
+    isProperNoun:
+      CAPITALIZED_PATTERN.test(lexeme.text) &&
+      !lexeme.period &&
+      !/^I\b/.test(lexeme.text) &&
+      !SENTENCE_START_PATTERN.test(question.slice(0, lexeme.start)),
+  }));
+}
+
+/** Turns capitalized vocabulary words into terms where they are part of a name: "at Total", "Café Central". */
+function convertNameWords(question: string, lexemes: Lexeme[]): Lexeme[] {
+  return lexemes.map((lexeme, index) => {
+    if (lexeme.isTerm || !lexeme.isProperNoun) return lexeme;
+    const neighbors = [lexemes[index - 1], lexemes[index + 1]].filter((neighbor) => neighbor?.isProperNoun);
+    const followsPreposition = hasRole(findPredecessor(lexemes, index), 'merchantPreposition');
+    const isName = neighbors.length > 0 || (followsPreposition && !lexeme.category);
+    return isName ? createTerm(question, lexeme, lexeme) : lexeme;
+  });
+}
+
+/** True for the parts of "McDonald's", "7-Eleven" and "H&M", but not of "d'essence" or "Amazon-Käufe". */
+function isOneWord(question: string, left: Lexeme, right: Lexeme): boolean {
+  const joiner = question.slice(left.end, right.start);
+  if (!JOINER_PATTERN.test(joiner) || /^[,;-]$/.test(left.text) || /^[,;]$/.test(right.text)) return false;
+  if (left.isTerm) return !hasRole(right, 'spendingNoun', 'purchaseNoun', 'visitVerb');
+  return right.isTerm && joiner !== '' && !APOSTROPHE_PATTERN.test(joiner);
+}
+
+function isName({ isBrand, isProperNoun }: Lexeme): boolean {
+  return isBrand || isProperNoun;
+}
+
+function isCommonNoun(lexeme: Lexeme): boolean {
+  return lexeme.isTerm && !isName(lexeme);
+}
+
+function isCategoryOnly(lexeme: Lexeme): boolean {
+  return lexeme.category !== undefined && lexeme.roles.length === 0 && lexeme.category !== 'income';
+}
+
+/** True for "olive oil", "Aldi Süd" and "dog food", but not for "Starbucks coffee" or "Lidl groceries". */
+function isOneTerm(left: Lexeme, right: Lexeme): boolean {
+  if (isCommonNoun(left) && isCategoryOnly(right)) return true;
+  if (isCategoryOnly(left) && isCommonNoun(right)) return true;
+  if (!left.isTerm || !right.isTerm) return false;
+  if (left.isProperNoun || right.isProperNoun) return left.isProperNoun === right.isProperNoun;
+  if (right.isBrand) return !left.isBrand && !isKnownItem(left.text);
+  return !left.isBrand || !isKnownItem(right.text);
+}
+
+/** True for "aceite de oliva", "comida para gatos" and "Casa de Pedro", but not for "leche de Mercadona". */
+function isLinkedTerm(left: Lexeme, link: Lexeme | undefined, right: Lexeme): boolean {
+  if (left.isProperNoun && right.isProperNoun && left.isTerm && right.isTerm) {
+    return !right.isBrand && (hasRole(link, 'link') || link?.text === '&');
+  }
+  return hasRole(link, 'link') && isCommonNoun(right) && (isCommonNoun(left) || isCategoryOnly(left));
+}
+
+/** Joins the words of each merchant or item into one lexeme. */
+export function mergeTerms(question: string, lexemes: Lexeme[], vocabulary: Vocabulary): Lexeme[] {
+  const merged: Lexeme[] = [];
+  for (const lexeme of convertNameWords(question, markProperNouns(question, lexemes, vocabulary))) {
+    const previous = merged.at(-1);
+    const beforePrevious = merged.at(-2);
+    if (previous && (isOneWord(question, previous, lexeme) || isOneTerm(previous, lexeme))) {
+      merged.splice(-1, 1, createTerm(question, previous, lexeme));
+    } else if (beforePrevious && isLinkedTerm(beforePrevious, previous, lexeme)) {
+      merged.splice(-2, 2, createTerm(question, beforePrevious, lexeme));
+    } else {
+      merged.push(lexeme);
+    }
+  }
+  return merged;
+}

@@ -1,0 +1,91 @@
+import type { SpendingQuery } from '@tallyroll/common/api/ask';
+
+import { isKnownItem } from './knownNames';
+import { containsRole, findPredecessor, hasRole, type Lexeme } from './lexeme';
+import type { Role } from './vocabulary/Vocabulary';
+
+export type Filters = Pick<SpendingQuery, 'categories' | 'merchants' | 'itemTerms'>;
+type TermKind = 'merchants' | 'itemTerms';
+
+const NOUN_ROLES: Role[] = ['spendingNoun', 'purchaseNoun', 'merchantNoun'];
+const PREPOSITION_ROLES: Role[] = ['merchantPreposition', 'topicPreposition'];
+const CYRILLIC_PATTERN = /\p{Script=Cyrillic}/u;
+
+/** Returns the lexeme that introduces the list which `lexemes[index]` belongs to: "at" in "at Lidl and Aldi". */
+function findIntroducer(lexemes: Lexeme[], index: number): Lexeme | undefined {
+  const predecessor = findPredecessor(lexemes, index);
+  if (!hasRole(predecessor, 'conjunction')) return predecessor;
+  const siblingIndex = lexemes
+    .slice(0, index)
+    .findLastIndex((lexeme) => !hasRole(lexeme, 'conjunction', 'article'));
+  const sibling = lexemes[siblingIndex];
+  return sibling?.isTerm || sibling?.category ? findIntroducer(lexemes, siblingIndex) : undefined;
+}
+
+/** A term without a preposition must be an object or a known name. Otherwise it is a word that was not understood. */
+function isInTermPosition(lexemes: Lexeme[], index: number): boolean {
+  const term = lexemes[index]!;
+  const introducer = findIntroducer(lexemes, index);
+  if (term.isBrand || hasRole(introducer, ...PREPOSITION_ROLES, ...NOUN_ROLES)) return true;
+  if (hasRole(lexemes[index + 1], ...NOUN_ROLES) || containsRole(lexemes, 'buyVerb', 'costVerb')) return true;
+  return isKnownItem(term.text) || (term.isProperNoun && containsRole(lexemes, 'visitVerb', 'spendVerb'));
+}
+
+function classifyTerm(lexemes: Lexeme[], index: number): TermKind {
+  const term = lexemes[index]!;
+  const introducer = findIntroducer(lexemes, index);
+  const followsMerchantPreposition = hasRole(introducer, 'merchantPreposition');
+  const followsTopicPreposition = hasRole(introducer, 'topicPreposition');
+  const hasMerchantNoun = hasRole(introducer, 'merchantNoun') || hasRole(lexemes[index + 1], 'merchantNoun');
+
+  if (term.isBrand || hasMerchantNoun) return 'merchants';
+  if (followsMerchantPreposition && !followsTopicPreposition) return 'merchants';
+  if (isKnownItem(term.text) && !(term.isProperNoun && followsMerchantPreposition)) return 'itemTerms';
+  if (term.isProperNoun) return hasRole(introducer, 'buyVerb') ? 'itemTerms' : 'merchants';
+
+  // Spanish "en el mercadillo" is a location, and "en flores" is a topic.
+  if (followsMerchantPreposition && hasRole(lexemes[index - 1], 'article')) return 'merchants';
+  const isForeignScript =
+    !CYRILLIC_PATTERN.test(term.text) && lexemes.some(({ text }) => CYRILLIC_PATTERN.test(text));
+  return isForeignScript ? 'merchants' : 'itemTerms';
+}
+
+/** Italian "spesa" is groceries in "per la spesa" and an expense in "la spesa più alta". */
+function namesCategory(lexemes: Lexeme[], index: number, hasMerchant: boolean): boolean {
+  if (!hasRole(lexemes[index], 'spendingNoun', 'purchaseNoun', 'visitVerb')) return true;
+  const introducer = findIntroducer(lexemes, index);
+  if (hasRole(introducer, 'categoryNoun')) return true;
+  const governor = introducer && lexemes[lexemes.indexOf(introducer) - 1];
+  const isAggregated = hasRole(governor, 'sum', 'count', 'average', 'list', 'breakdown', 'max', 'min');
+  const isModified = hasRole(lexemes[index + 1], 'max', 'min', 'average');
+  const isOnlyFilter = !hasMerchant && !lexemes[index + 1]?.category && !lexemes[index + 1]?.isTerm;
+  return hasRole(introducer, 'topicPreposition') && !isAggregated && !isModified && isOnlyFilter;
+}
+
+/** Terms of one kind are alternatives, so each after the first needs an "and" or an "or". */
+function isList(lexemes: Lexeme[], terms: Lexeme[]): boolean {
+  return terms.slice(1).every((term, index) => {
+    const gap = lexemes.slice(lexemes.indexOf(terms[index]!), lexemes.indexOf(term));
+    return term.isBrand || containsRole(gap, 'conjunction');
+  });
+}
+
+/** Returns null when a word is neither vocabulary nor a merchant or an item. */
+export function parseFilters(lexemes: Lexeme[]): Filters | null {
+  const terms: Record<TermKind, Lexeme[]> = { merchants: [], itemTerms: [] };
+  for (const [index, lexeme] of lexemes.entries()) {
+    if (!lexeme.isTerm) continue;
+    if (!isInTermPosition(lexemes, index)) return null;
+    terms[classifyTerm(lexemes, index)].push(lexeme);
+  }
+  if (!isList(lexemes, terms.merchants) || !isList(lexemes, terms.itemTerms)) return null;
+
+  const categories = lexemes.flatMap(({ category }, index) =>
+    category && namesCategory(lexemes, index, terms.merchants.length > 0) ? [category] : [],
+  );
+  return {
+    categories: [...new Set(categories)],
+    merchants: terms.merchants.map(({ text }) => text),
+    itemTerms: terms.itemTerms.map(({ text }) => text),
+  };
+}
