@@ -1,0 +1,173 @@
+import type { ReceiptLine } from '../lines/ReceiptLine';
+import { hasGapAbove, measureIndent } from '../lines/spacing';
+import { countLetters } from '../lines/textLine';
+import type { Step } from '../solver/Reading';
+import { hasKeyword } from '../vocabulary/findKeywords';
+import type { KeywordKind } from '../vocabulary/Vocabulary';
+import type { DraftItem } from './DraftItem';
+
+/** The lines without an amount that touch an item, nearest first. */
+interface Surroundings {
+  item: DraftItem;
+  above: ReceiptLine[];
+  below: ReceiptLine[];
+}
+
+const MAX_NAME_LINE_COUNT = 3;
+const MAX_SCANNED_LINE_COUNT = 6;
+/** Names narrower than this never wrap. */
+const MIN_WRAP_WIDTH = 16;
+const WRAP_TOLERANCE = 0.9;
+const MAX_CONTINUATION_INDENT = 4.5;
+const HEADING_PATTERN = /:\s*$|^\s*(?:[>*=-]\s?){2}/;
+const DATE_OR_TIME_PATTERN = /\d[./-]\d\d[./-]\d\d|\d:\d\d/;
+
+function measureKeywordShare({ text, keywords }: ReceiptLine, ...kinds: KeywordKind[]): number {
+  const matches = keywords.filter((keyword) => hasKeyword([keyword], ...kinds));
+  return (
+    matches.reduce((sum, { start, end }) => sum + countLetters(text.slice(start, end)), 0) /
+    countLetters(text)
+  );
+}
+
+/** Column headers and the receipt's own data end the search for a name. */
+function isBoundary(line: ReceiptLine): boolean {
+  const isColumnHeader =
+    line.keywords.length > 1 &&
+    measureKeywordShare(line, 'columnHeader', 'total', 'tax', 'netPrice', 'discount') > 0.6;
+  return isColumnHeader || DATE_OR_TIME_PATTERN.test(line.text);
+}
+
+/** Barcodes, tax notes, department headings and specks stand between the lines of an item but are no name. */
+function isNameLine(line: ReceiptLine): boolean {
+  const letterCount = countLetters(line.label.text);
+  const isCode = letterCount < 3 && !/^\d+ ?\p{L}{1,2}$/u.test(line.label.text);
+  const isKeywordLine = line.strength > 0.7 || measureKeywordShare(line, 'department', 'columnHeader') > 0.7;
+  return !isCode && !isKeywordLine && !HEADING_PATTERN.test(line.text);
+}
+
+function collectNameLines(
+  lines: ReceiptLine[],
+  startIndex: number,
+  direction: 1 | -1,
+  amountIndexes: Set<number>,
+): ReceiptLine[] {
+  const nameLines: ReceiptLine[] = [];
+  for (let distance = 1; distance <= MAX_SCANNED_LINE_COUNT; distance++) {
+    const index = startIndex + direction * distance;
+    const line = lines[index];
+    if (!line || amountIndexes.has(index) || isBoundary(line)) break;
+    const isDetached = hasGapAbove(lines, direction === 1 ? index : index + 1);
+    if (isDetached && (nameLines.length > 0 || lines[startIndex]!.label.text !== '')) break;
+    if (isNameLine(line)) nameLines.push(line);
+  }
+  return nameLines.slice(0, MAX_NAME_LINE_COUNT);
+}
+
+const getLength = (line: ReceiptLine) => line.label.text.length;
+const hasOwnName = ({ item }: Surroundings) => item.step.line.label.text !== '';
+
+/** A name wraps only when its next word would not have fitted on the line. */
+function wrapsInto(line: ReceiptLine, nextLine: ReceiptLine, wrapWidth: number): boolean {
+  const nextWordLength = nextLine.label.text.split(' ')[0]!.length;
+  const indent = measureIndent(nextLine, line);
+  const isAligned =
+    Math.abs(indent) < MAX_CONTINUATION_INDENT || nextLine.lefts[0]! <= line.lefts[line.label.start]!;
+  return (
+    isAligned &&
+    wrapWidth >= MIN_WRAP_WIDTH &&
+    getLength(line) + 1 + nextWordLength > wrapWidth * WRAP_TOLERANCE
+  );
+}
+
+/** Returns the leading `candidates` that continue the name on `line`, downwards or upwards. */
+function followWrap(line: ReceiptLine, candidates: ReceiptLine[], wrapWidth: number): ReceiptLine[] {
+  const breakIndex = candidates.findIndex((candidate, index) => {
+    const previous = candidates[index - 1] ?? line;
+    return candidate.index > line.index
+      ? !wrapsInto(previous, candidate, wrapWidth)
+      : !wrapsInto(candidate, previous, wrapWidth);
+  });
+  return candidates.slice(0, breakIndex < 0 ? undefined : breakIndex);
+}
+
+/** Returns the longest of `candidates` with the lines that it wraps from and into. */
+function selectName(candidates: ReceiptLine[], wrapWidth: number): ReceiptLine[] {
+  const ordered = candidates.toSorted((left, right) => left.index - right.index);
+  const anchor = candidates.toSorted(
+    (left, right) => countLetters(right.label.text) - countLetters(left.label.text),
+  )[0];
+  if (!anchor) return [];
+  const position = ordered.indexOf(anchor);
+  return [
+    ...followWrap(anchor, ordered.slice(0, position).reverse(), wrapWidth).reverse(),
+    anchor,
+    ...followWrap(anchor, ordered.slice(position + 1), wrapWidth),
+  ];
+}
+
+/** Some tills print the figures first. Then the last item has a name below it and the first has none above. */
+function areNamesBelowFigures(surroundings: Surroundings[]): boolean {
+  const unnamed = surroundings.filter((entry) => !hasOwnName(entry));
+  const countWith = (side: 'above' | 'below') => unnamed.filter((entry) => entry[side].length > 0).length;
+  return countWith('below') > countWith('above');
+}
+
+/** Tells whether wrapped names have their amount on the last line rather than the first. */
+function areAmountsOnLastLine(surroundings: Surroundings[], wrapWidth: number): boolean {
+  const named = surroundings.filter(hasOwnName);
+  const headCount = named.filter(
+    ({ item, above: [line] }) =>
+      line && wrapsInto(line, item.step.line, wrapWidth) && getLength(line) >= getLength(item.step.line),
+  ).length;
+  const tailCount = named.filter(
+    ({ item, below: [line] }) =>
+      line && wrapsInto(item.step.line, line, wrapWidth) && getLength(line) <= getLength(item.step.line) + 2,
+  ).length;
+  return headCount + (surroundings.length - named.length) > tailCount;
+}
+
+/** Gives each item the lines of its name: its own label, lines above or below it, or both. */
+export function assignNames(items: DraftItem[], steps: Step[], lines: ReceiptLine[]): void {
+  const amountIndexes = new Set(steps.filter(({ role }) => role !== 'ignored').map(({ line }) => line.index));
+  const surroundings = items.map((item) => ({
+    item,
+    above: collectNameLines(lines, item.step.line.index, -1, amountIndexes),
+    below: collectNameLines(lines, item.step.line.index, 1, amountIndexes).filter(
+      ({ isInPriceColumn }) => !isInPriceColumn,
+    ),
+  }));
+  const wrapWidth = Math.max(
+    ...surroundings
+      .flatMap((entry, position) => [
+        entry.item.step.line,
+        ...entry.above.slice(0, position > 0 ? undefined : Number(!hasOwnName(entry))),
+      ])
+      .map(getLength),
+  );
+  const isNameBelow = areNamesBelowFigures(surroundings);
+  const isAmountOnLastLine = !isNameBelow && areAmountsOnLastLine(surroundings, wrapWidth);
+
+  for (const [position, entry] of surroundings.entries()) {
+    const { line } = entry.item.step;
+    const takenLines = surroundings[position - 1]?.item.nameLines ?? [];
+    const above = entry.above.filter((candidate) => !takenLines.includes(candidate));
+    if (!hasOwnName(entry)) {
+      // The header of the receipt stands above the first item, so only the nearest line can start its name.
+      const candidates =
+        position === 0 && above[0] ? [above[0], ...followWrap(above[0], above.slice(1), wrapWidth)] : above;
+      entry.item.nameLines = selectName(
+        isNameBelow || above.length === 0 ? entry.below : candidates,
+        wrapWidth,
+      );
+    } else if (isAmountOnLastLine) {
+      entry.item.nameLines = [...followWrap(line, above, wrapWidth).reverse(), line];
+    } else {
+      const next = surroundings[position + 1];
+      const below = entry.below.filter(
+        (candidate) => !next || hasOwnName(next) || candidate !== next.above[0],
+      );
+      entry.item.nameLines = [line, ...followWrap(line, below, wrapWidth)];
+    }
+  }
+}

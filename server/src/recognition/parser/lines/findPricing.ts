@@ -1,0 +1,225 @@
+import { isAmountToken, type NumberedLine, toMagnitude } from './findAmounts';
+import type { NumberToken } from './numberTokens';
+import type { AmountCandidate, Pricing } from './ReceiptLine';
+import { countLetters } from './textLine';
+
+export interface Multiplication {
+  quantity: NumberToken;
+  unitPrice: NumberToken;
+}
+
+const MAX_QUANTITY = 999;
+/** Bounds the pairs tried on a line of noise. */
+const MAX_TOKEN_COUNT = 8;
+/** Swiss tills round each weighed line to 0.05. */
+const WEIGHED_TOLERANCE = 3;
+
+const isWeighed = (quantity: NumberToken) => !Number.isInteger(quantity.value);
+
+function canBeQuantity(token: NumberToken): boolean {
+  return (
+    token.value > 0 &&
+    token.value <= MAX_QUANTITY &&
+    !token.isPercentage &&
+    !token.isPerUnit &&
+    !token.isInWord
+  );
+}
+
+function canBeUnitPrice(token: NumberToken, fractionLength: number): boolean {
+  return token.fractionLength >= fractionLength && !token.isPercentage && !token.isInWord;
+}
+
+export function multiply({ quantity, unitPrice }: Multiplication, fractionLength: number): number {
+  return toMagnitude(quantity.value * unitPrice.value, fractionLength);
+}
+
+export function isProductOf(pair: Multiplication, magnitude: number, fractionLength: number): boolean {
+  const isRounded = isWeighed(pair.quantity) || pair.unitPrice.fractionLength > fractionLength;
+  const tolerance = !isRounded ? 0 : magnitude % 5 === 0 ? WEIGHED_TOLERANCE : 1;
+  return Math.abs(multiply(pair, fractionLength) - magnitude) <= tolerance;
+}
+
+/** Scores how clearly the marks around two numbers say which is the quantity. */
+function scoreRoles({ quantity, unitPrice }: Multiplication, fractionLength: number): number {
+  const isOrdered = quantity.start < unitPrice.start;
+  const signs = [
+    isOrdered,
+    quantity.hasUnit && (isWeighed(quantity) || !quantity.isMeasure),
+    quantity.fractionLength !== fractionLength,
+    quantity.fractionLength === 0,
+    unitPrice.isPerUnit,
+    unitPrice.isPerUnit,
+    !unitPrice.hasUnit,
+    isOrdered ? quantity.precedesMultiplication : quantity.followsMultiplication,
+  ];
+  return signs.filter(Boolean).length;
+}
+
+/** Lists the pairs of `tokens` that can be a quantity and a unit price, the most clearly marked first. */
+function listMultiplications(tokens: NumberToken[], fractionLength: number): Multiplication[] {
+  const lastTokens =
+    tokens.length > MAX_TOKEN_COUNT ? [tokens[0]!, ...tokens.slice(-MAX_TOKEN_COUNT)] : tokens;
+  return lastTokens
+    .filter(canBeQuantity)
+    .flatMap((quantity) =>
+      lastTokens
+        .filter((unitPrice) => unitPrice !== quantity && canBeUnitPrice(unitPrice, fractionLength))
+        .map((unitPrice) => ({ quantity, unitPrice })),
+    )
+    .sort(
+      (left, right) =>
+        scoreRoles(right, fractionLength) - scoreRoles(left, fractionLength) ||
+        right.quantity.start - left.quantity.start,
+    );
+}
+
+/** Finds the two of `tokens` whose product is `magnitude`. */
+export function findFactors(
+  tokens: NumberToken[],
+  magnitude: number,
+  fractionLength: number,
+): Multiplication | undefined {
+  return listMultiplications(tokens, fractionLength).find((pair) =>
+    isProductOf(pair, magnitude, fractionLength),
+  );
+}
+
+/** Finds two neighbouring numbers with a multiplication sign between them. */
+export function findPrintedMultiplication(
+  tokens: NumberToken[],
+  fractionLength: number,
+): Multiplication | undefined {
+  return listMultiplications(tokens, fractionLength).find(({ quantity, unitPrice }) => {
+    const [first, second] = quantity.start < unitPrice.start ? [quantity, unitPrice] : [unitPrice, quantity];
+    const isAdjacent = tokens.indexOf(second) === tokens.indexOf(first) + 1;
+    return isAdjacent && first.precedesMultiplication && second.followsMultiplication;
+  });
+}
+
+export function toPricing(
+  { quantity, unitPrice }: Multiplication,
+  discount = 0,
+  otherTokens: NumberToken[] = [],
+): Pricing {
+  return {
+    quantity: quantity.decimal,
+    unitPrice: unitPrice.decimal,
+    discount,
+    tokens: [quantity, unitPrice, ...otherTokens],
+  };
+}
+
+/** Returns the numbers between the name and the amount. */
+function listColumnTokens(line: NumberedLine, tokens: NumberToken[], amount: AmountCandidate): NumberToken[] {
+  return tokens.filter((token) => !/\p{L}{4}/u.test(line.text.slice(token.end, amount.start)));
+}
+
+/** Reads "1 @ 2/5.00": one of a group that costs 5.00 together. */
+function findGroupPricing(line: NumberedLine, tokens: NumberToken[]): Pricing | undefined {
+  const index = tokens.findIndex(
+    (token, tokenIndex) =>
+      token.followsMultiplication &&
+      tokens[tokenIndex + 1] &&
+      /^\s?(?:\/|for)\s?\W?$/i.test(line.text.slice(token.end, tokens[tokenIndex + 1]!.start)),
+  );
+  const quantity = tokens[index - 1];
+  return (
+    quantity && {
+      quantity: quantity.decimal,
+      unitPrice: null,
+      discount: 0,
+      tokens: tokens.slice(index - 1, index + 2),
+    }
+  );
+}
+
+/** Reads columns in which a saving, or a regular price beside a promotional one, explains the amount. */
+function findPromotionalPricing(
+  tokens: NumberToken[],
+  columnTokens: NumberToken[],
+  magnitude: number,
+  fractionLength: number,
+): Pricing | undefined {
+  const prices = columnTokens.filter((token) => isAmountToken(token, fractionLength) && !token.isMeasure);
+  const netFactors = findFactors(tokens, magnitude, fractionLength);
+  for (const pair of listMultiplications(tokens, fractionLength)) {
+    const saving = multiply(pair, fractionLength) - magnitude;
+    if (saving <= 0 || !prices.includes(pair.unitPrice)) continue;
+    const savingToken = columnTokens.find((token) => {
+      if (token === pair.quantity || token.start <= pair.unitPrice.start) return false;
+      const percentageSaving = ((saving + magnitude) * token.value) / 100;
+      return token.isPercentage
+        ? Math.abs(percentageSaving - saving) <= 1
+        : prices.includes(token) && toMagnitude(token.value, fractionLength) === saving;
+    });
+    const precedesNetPrice =
+      netFactors?.quantity === pair.quantity && pair.unitPrice.start < netFactors.unitPrice.start;
+    if (savingToken || precedesNetPrice) return toPricing(pair, saving, prices);
+  }
+  // With the count missing or misread, the promotional price is still printed twice, or the saving is.
+  const [regularPrice, secondPrice] = prices.slice(-2);
+  if (!regularPrice || !secondPrice) return undefined;
+  const saving = toMagnitude(regularPrice.value, fractionLength) - magnitude;
+  if (saving <= 0 || ![magnitude, saving].includes(toMagnitude(secondPrice.value, fractionLength)))
+    return undefined;
+  return { quantity: '1', unitPrice: regularPrice.decimal, discount: saving, tokens: prices };
+}
+
+/** Reads a unit price that divides the amount evenly, where the count is missing or misread. */
+function findImpliedCount(
+  columnTokens: NumberToken[],
+  magnitude: number,
+  fractionLength: number,
+): Pricing | undefined {
+  const prices = columnTokens.filter((token) => isAmountToken(token, fractionLength) && !token.hasUnit);
+  const unitPrice = prices.findLast(
+    ({ value }) => value > 0 && magnitude % toMagnitude(value, fractionLength) === 0,
+  );
+  if (!unitPrice || fractionLength === 0 || magnitude === 0) return undefined;
+  const count = magnitude / toMagnitude(unitPrice.value, fractionLength);
+  return count <= 24
+    ? { quantity: String(count), unitPrice: unitPrice.decimal, discount: 0, tokens: prices }
+    : undefined;
+}
+
+/** Reads a count or weight without a unit price: before the name, after a multiplication sign or in a column. */
+function findBareQuantity(
+  line: NumberedLine,
+  tokens: NumberToken[],
+  columnTokens: NumberToken[],
+): Pricing | undefined {
+  const isCountOrWeight = (token: NumberToken) =>
+    canBeQuantity(token) &&
+    (token.fractionLength === 3 || (Number.isInteger(token.value) && token.value < 50 && !token.isMeasure));
+  const isInOwnColumn = ({ start, end }: NumberToken) =>
+    /\t(?:[x×*] ?)?$|\*$/i.test(line.text.slice(0, start)) &&
+    /^ ?\p{L}{0,3}[\t=]/u.test(line.text.slice(end));
+  const isLeading = ({ start, end }: NumberToken) =>
+    countLetters(line.text.slice(0, start)) === 0 &&
+    /^(?:[1-9]|0[.,])/.test(line.text.slice(start)) &&
+    /^(?:\s|[x×*]\s)/i.test(line.text.slice(end));
+  const quantity =
+    columnTokens.findLast((token) => isCountOrWeight(token) && isInOwnColumn(token)) ??
+    tokens.slice(0, 1).find((token) => isCountOrWeight(token) && isLeading(token));
+  return quantity && { quantity: quantity.decimal, unitPrice: null, discount: 0, tokens: [quantity] };
+}
+
+/** Finds the quantity, unit price and saving that a line prints beside its amount. */
+export function findPricing(
+  line: NumberedLine,
+  amount: AmountCandidate,
+  fractionLength: number,
+): Pricing | null {
+  const tokens = line.numbers.filter((token) => token.end <= amount.start);
+  const columnTokens = listColumnTokens(line, tokens, amount);
+  const factors = findFactors(tokens, amount.magnitude, fractionLength);
+  return (
+    findGroupPricing(line, tokens) ??
+    findPromotionalPricing(tokens, columnTokens, amount.magnitude, fractionLength) ??
+    (factors && toPricing(factors)) ??
+    findImpliedCount(columnTokens, amount.magnitude, fractionLength) ??
+    findBareQuantity(line, tokens, columnTokens) ??
+    null
+  );
+}

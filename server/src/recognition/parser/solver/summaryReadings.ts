@@ -1,0 +1,139 @@
+import type { AmountCandidate, ReceiptLine } from '../lines/ReceiptLine';
+import type { Reading, Section, SolverContext, Tally } from './Reading';
+
+/** The cost of a printed sum that the lines above it do not add up to. */
+export const MISMATCH_COST = 8;
+const MATCH_REWARD = 1;
+/** No tax is a larger share of the sum than this. */
+const MAX_TAX_RATE = 0.35;
+/** Rounding never reaches one unit of a currency with decimals, or 100 of one without. */
+const MAX_ROUNDING = 100;
+
+function readCheckpoint(line: ReceiptLine, amount: AmountCandidate, tally: Tally): Reading[] {
+  const section: Section = line.kind === 'subtotal' ? 'subtotal' : 'closed';
+  const keywordCost = 2 * (1 - line.strength) + amount.cost;
+  const checkpoint = { role: 'checkpoint', amount: amount.magnitude, source: amount, section } as const;
+  if (tally.itemCount > 0 && [Math.abs(tally.sum), tally.sum + tally.savingSum].includes(amount.magnitude)) {
+    return [{ ...checkpoint, cost: Math.min(keywordCost, 1) - MATCH_REWARD }];
+  }
+  const isFirstSum = tally.section === 'items' && tally.itemCount > 0;
+  const skipped: Reading = {
+    role: 'ignored',
+    amount: 0,
+    cost: keywordCost + (isFirstSum ? 1.5 : 0.3),
+    section: tally.section === 'items' ? 'subtotal' : tally.section,
+  };
+  if (amount.magnitude === 0) return [{ role: 'ignored', amount: 0, cost: 0 }];
+  const mismatchCost = tally.itemCount === 0 ? MISMATCH_COST / 2 : MISMATCH_COST;
+  return [
+    skipped,
+    { ...checkpoint, cost: keywordCost + mismatchCost - 0.5, gap: amount.magnitude - tally.sum },
+  ];
+}
+
+function readTax(
+  line: ReceiptLine,
+  amount: AmountCandidate,
+  tally: Tally,
+  context: SolverContext,
+): Reading[] {
+  const keywordCost = 2 * (1 - line.strength);
+  const isLikelyAdded =
+    line.kind === 'tax' && context.country.isTaxAdded === true && tally.section !== 'closed';
+  const included: Reading = { role: 'ignored', amount: 0, cost: keywordCost + (isLikelyAdded ? 0.7 : 0) };
+  if (amount.magnitude > Math.abs(tally.sum) * MAX_TAX_RATE + 1) return [{ ...included, cost: keywordCost }];
+  const addedCost = isLikelyAdded ? 0 : line.kind === 'tax' ? 0.5 : 2;
+  const signedAmount = Math.sign(tally.sum) * amount.magnitude;
+  return [
+    included,
+    { role: 'addedTax', amount: signedAmount, cost: keywordCost + addedCost + amount.cost, source: amount },
+  ];
+}
+
+function readRounding(amount: AmountCandidate, keywordCost: number): Reading[] {
+  const ignored: Reading = {
+    role: 'ignored',
+    amount: 0,
+    cost: keywordCost + (amount.magnitude === 0 ? 0 : 0.8),
+  };
+  if (amount.magnitude >= MAX_ROUNDING || amount.magnitude === 0) return [{ ...ignored, cost: keywordCost }];
+  return [
+    ignored,
+    { role: 'charge', amount: -amount.magnitude, cost: keywordCost + (amount.isNegative ? 0 : 0.2) },
+    { role: 'charge', amount: amount.magnitude, cost: keywordCost + (amount.isNegative ? 0.6 : 0.1) },
+  ];
+}
+
+/** A line whose label is unknown or unreadable can still be a sum, or a tax or fee after the subtotal. */
+function readUnknownLine(
+  line: ReceiptLine,
+  amount: AmountCandidate,
+  tally: Tally,
+  context: SolverContext,
+): Reading[] {
+  const readings: Reading[] = [];
+  if (amount.magnitude === tally.sum && (tally.itemCount > 1 || tally.section !== 'items')) {
+    const section = tally.section === 'items' ? 'subtotal' : tally.section;
+    readings.push({ role: 'checkpoint', amount: amount.magnitude, cost: 0.3, source: amount, section });
+  }
+  if (tally.section !== 'items' && !amount.isNegative && amount.magnitude <= tally.sum * MAX_TAX_RATE) {
+    const isTax = context.country.isTaxAdded === true || line.numbers.some((token) => token.isPercentage);
+    const cost = (tally.section === 'subtotal' ? 1.5 : 3) + amount.cost;
+    readings.push({ role: isTax ? 'addedTax' : 'charge', amount: amount.magnitude, cost, source: amount });
+  }
+  return readings;
+}
+
+function readAmount(
+  line: ReceiptLine,
+  amount: AmountCandidate,
+  tally: Tally,
+  context: SolverContext,
+): Reading[] {
+  const keywordCost = 2 * (1 - line.strength);
+  switch (line.kind) {
+    case 'amountDue':
+    case 'total':
+    case 'subtotal':
+      return readCheckpoint(line, amount, tally);
+    case 'tax':
+    case 'includedTax':
+      return readTax(line, amount, tally, context);
+    case 'rounding':
+      return readRounding(amount, keywordCost);
+    case 'charge':
+      return [
+        {
+          role: 'charge',
+          amount: amount.magnitude,
+          cost: keywordCost + amount.cost + (tally.section === 'closed' ? 0.5 : 0),
+          source: amount,
+        },
+        { role: 'ignored', amount: 0, cost: keywordCost + (tally.section === 'closed' ? 0 : 1) },
+      ];
+    case 'payment':
+    case 'change':
+      return [
+        {
+          role: 'ignored',
+          amount: 0,
+          cost: keywordCost + amount.cost,
+          section: tally.itemCount > 0 ? 'closed' : undefined,
+        },
+      ];
+    case 'note':
+      return [
+        { role: 'ignored', amount: 0, cost: keywordCost },
+        ...readUnknownLine(line, amount, tally, context),
+      ];
+    default:
+      return line.kind === 'other' || line.strength < 0.6
+        ? readUnknownLine(line, amount, tally, context)
+        : [];
+  }
+}
+
+/** Lists the ways in which a line can be a sum, tax, charge or payment. */
+export function listSummaryReadings(line: ReceiptLine, tally: Tally, context: SolverContext): Reading[] {
+  return line.amounts.flatMap((amount) => readAmount(line, amount, tally, context));
+}

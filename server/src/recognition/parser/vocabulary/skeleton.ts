@@ -1,0 +1,53 @@
+import { foldText } from '@tallyroll/common/text';
+
+/** Each key stands for the characters that OCR confuses with it, across the Latin and Cyrillic scripts. */
+const LOOKALIKES: Record<string, string> = {
+  a: 'адя',
+  b: 'вьъ8',
+  bl: 'ы',
+  c: 'с',
+  e: 'еє',
+  h: 'н',
+  k: 'к',
+  l: 'iі1ł',
+  m: 'м',
+  o: 'о0',
+  p: 'р',
+  r: 'г',
+  s: '5',
+  t: 'т',
+  x: 'х',
+  y: 'у',
+  з: 'э3',
+  ч: '4',
+  б: '6',
+};
+
+const skeletonByCharacter = new Map(
+  Object.entries(LOOKALIKES).flatMap(([skeleton, characters]) =>
+    [...characters].map((character) => [character, skeleton] as const),
+  ),
+);
+
+/** Returns a comparison key that lookalike spellings share: "T0TAL" and "Total", or "CYMA" and "СУМА". */
+export function toSkeleton(text: string): string {
+  const characters = foldText(text).match(/[\p{L}\d]/gu) ?? [];
+  return characters.map((character) => skeletonByCharacter.get(character) ?? character).join('');
+}
+
+export interface Word {
+  skeleton: string;
+  start: number;
+  end: number;
+}
+
+/** A single digit counts as a misread letter only inside a word, or before at least three letters. */
+const WORD_PATTERN = /(?:(?<![\d.,])[01345](?=\p{L}{3}))?\p{L}+(?:(?:\d|00)\p{L}+)*/gu;
+
+export function splitWords(text: string): Word[] {
+  return [...text.matchAll(WORD_PATTERN)].map((match) => ({
+    skeleton: toSkeleton(match[0]),
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+}
