@@ -6,7 +6,7 @@ const SYMBOL_TABLE: readonly (readonly [symbols: string, currencies: string])[] 
   ['€ euro euros евро євро', 'EUR'],
   ['$', 'USD CAD AUD MXN NZD SGD HKD ARS CLP COP UYU'],
   ['dollar dollars dólar dólares dollaro dollari', 'USD CAD AUD NZD SGD HKD'],
-  ['us$ $us u$s u$d долар доларів долари доллар долларов доллары', 'USD'],
+  ['us$ $us u$s u$d дол долл долар доларів долари доллар долларов доллары', 'USD'],
   ['c$ ca$ can$ $ca', 'CAD'],
   ['a$ au$ $au', 'AUD'],
   ['nz$ $nz', 'NZD'],

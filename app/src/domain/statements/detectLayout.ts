@@ -14,7 +14,9 @@ import { detectTextColumns } from './detection/detectTextColumns';
 import { findHeader, getHeaderSignature, type Header, isHeaderRow } from './detection/findHeader';
 import { type ColumnProfile, profileColumns } from './detection/profileColumns';
 import { findMostCommon } from './detection/statistics';
+import { toKeywordText } from './keywords';
 import { isBalanceDescription } from './parsing/isBalanceDescription';
+import { hasSummaryKeyword } from './parsing/rowKeywords';
 import { sampleRows } from './sampleRows';
 import { StatementError } from './StatementError';
 import {
@@ -25,15 +27,13 @@ import {
   type StatementTable,
 } from './types';
 
-const MAX_CURRENCY_TITLE_ROW_COUNT = 30;
+/** How many rows around the transactions are searched for the currency. */
+const MAX_TITLE_ROW_COUNT = 30;
+const MAX_FOOTER_ROW_COUNT = 5;
 
 /** Samples the rows under `header`, up to a different header, without title, balance and footer rows. */
-function sampleTransactions(
-  rows: readonly string[][],
-  startIndex: number,
-  header: Header | null,
-): string[][] {
-  const sample = sampleRows(rows, startIndex);
+function sampleTransactions(rows: readonly string[][], header: Header | null): string[][] {
+  const sample = sampleRows(rows, header ? header.rowIndex + header.rowCount : 0);
   const signature = header && getHeaderSignature(header.names);
   const transactions: string[][] = [];
   for (const cells of sample) {
@@ -42,6 +42,14 @@ function sampleTransactions(
     } else if (header && isHeaderRow(cells) && getHeaderSignature(cells) !== signature) break;
   }
   return transactions.length > 0 ? transactions : sample;
+}
+
+function findFirstDatedRow(rows: readonly string[][], dateColumn: ColumnProfile | undefined): number {
+  if (!dateColumn) return 0;
+  return Math.max(
+    0,
+    rows.findIndex((cells) => cells.length > 1 && /\d/.test(cells[dateColumn.index] ?? '')),
+  );
 }
 
 function detectDecimalSeparator(amountColumns: AmountColumns, currency: string | null): DecimalSeparator {
@@ -74,8 +82,7 @@ export function detectLayout(
   accountCurrency: string | null = null,
 ): StatementLayout {
   const header = findHeader(rows);
-  const firstDataRowIndex = header ? header.rowIndex + header.rowCount : 0;
-  const sample = sampleTransactions(rows, firstDataRowIndex, header);
+  const sample = sampleTransactions(rows, header);
   if (!sample.some((cells) => cells.filter((cell) => /\d/.test(cell)).length >= 2)) {
     throw new StatementError('noTransactions', 'No row of the file has both a date and an amount');
   }
@@ -93,10 +100,20 @@ export function detectLayout(
     otherColumns.filter((profile) => !assignedColumns.includes(profile)),
   );
 
-  const titleRowCount = header?.rowIndex ?? Math.max(0, rows.indexOf(sample[0]!));
-  const titleRows = rows.slice(0, Math.min(titleRowCount, MAX_CURRENCY_TITLE_ROW_COUNT));
-  const currency = detectCurrency(amountColumns, currencyColumns.currency, titleRows, accountCurrency);
   const [date, fallbackDate] = dateColumns;
+  const firstDataRowIndex = header ? header.rowIndex + header.rowCount : findFirstDatedRow(rows, date);
+  const titleRows = rows.slice(0, Math.min(header?.rowIndex ?? firstDataRowIndex, MAX_TITLE_ROW_COUNT));
+  const footerRows = rows
+    .slice(Math.max(firstDataRowIndex, rows.length - MAX_FOOTER_ROW_COUNT))
+    .filter(
+      (cells) => cells.some((cell) => hasSummaryKeyword(toKeywordText(cell))) && !sample.includes(cells),
+    );
+  const currency = detectCurrency(
+    amountColumns,
+    currencyColumns.currency,
+    [...titleRows, ...footerRows],
+    accountCurrency,
+  );
   const dateIndexes = dateColumns.map(({ index }) => index);
   const { dateOrder, dateAmbiguity } = detectDateOrder(
     rows,

@@ -60,7 +60,11 @@ function orderDebitAndCredit(
 }
 
 /** For columns whose names say nothing: a running balance, a debit and credit pair, or the likeliest amount. */
-function detectByValues(columns: readonly ColumnProfile[], namedBalance?: ColumnProfile): AmountColumns {
+function detectByValues(
+  unnamedColumns: readonly ColumnProfile[],
+  namedBalance?: ColumnProfile,
+): AmountColumns {
+  const columns = unnamedColumns.filter(({ shape }) => shape === 'number');
   const moneyColumns = columns.filter((column) => countMoneyLike(column) > 0);
   const candidates = moneyColumns.length > 0 ? moneyColumns : columns;
   const balance =
@@ -78,6 +82,14 @@ function detectByValues(columns: readonly ColumnProfile[], namedBalance?: Column
   const amount =
     confirmedAmount ??
     findBest(amountCandidates, (column) => countMoneyLike(column) + Number(hasNegativeAmount(column)) / 2);
+  // Unsigned amounts before an empty column are the debits of a period without credits.
+  const emptyNeighbor =
+    amount &&
+    unnamedColumns.find(
+      ({ index, shape, name }) => index === amount.index + 1 && shape === 'empty' && name === '',
+    );
+  if (emptyNeighbor && amount.amounts.every((cell) => !cell?.sign))
+    return { debit: amount, credit: emptyNeighbor, balance };
   return { amount, balance };
 }
 
@@ -132,10 +144,7 @@ export function detectAmountColumns(profiles: readonly ColumnProfile[]): AmountC
   if (pairCount > 0 && !prefersAmount) result = { debit, credit, balance };
   else if (amount) result = { amount, balance };
   else {
-    result = detectByValues(
-      findColumns(undefined).filter(({ shape }) => shape === 'number'),
-      balance,
-    );
+    result = detectByValues(findColumns(undefined), balance);
     if (!result.amount && !result.debit)
       result.amount = original ?? findBest(findColumns('ignored').filter(countMoneyLike), countMoneyLike);
   }

@@ -5,7 +5,7 @@ import { classifyCurrencyHeader } from './headerKeywords';
 import type { ColumnProfile } from './profileColumns';
 import { findMostCommon } from './statistics';
 
-const SYMBOL_OR_WORD_PATTERN = /[A-Z]{0,3}\$|[€£₴₽¥₹₩₺₸₪]|[A-Za-zÀ-žА-яЄІЇєії]{3,}/g;
+const SYMBOL_OR_WORD_PATTERN = /[A-Za-zÀ-žА-яЄІЇєії]{3,}|[A-Z]{0,2}\$|[€£₴₽¥₹₩₺₸₪]/g;
 /** ISO codes that are also words or names, and the currency words with another common meaning. */
 const HOMONYMS = new Set(
   'ALL TOP TRY CUP MAD GEL SOS BOB BAM PEN RON MOP DOP PESO LEI YEN STERLING FRANKEN SOLES'.split(' '),

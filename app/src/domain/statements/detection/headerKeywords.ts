@@ -41,6 +41,7 @@ export const classifyDateHeader = createClassifier([
 export const classifyNumberHeader = createClassifier([
   ['mcc', 'mcc, мсс, sic, merchant category code'],
   ['amountBeforeFee', 'source amount after fees'],
+  ['original', 'target amount'],
   [
     'ignored',
     `rate, kurs, *kurs, taux, tasso, cambio, câmbio, cotação, курс*, cashback, cash back, кэшб*, кешб*, бонус*,
@@ -52,7 +53,7 @@ export const classifyNumberHeader = createClassifier([
   ],
   [
     'balance',
-    `*balance, bal, *saldo, saldi, solde, kontostand, guthaben, disponible, disponibile, disponível, остаток,
+    `*balance, bal, running total, *saldo, saldi, solde, kontostand, guthaben, disponible, disponibile, disponível, остаток,
     залишок, баланс, сальдо`,
   ],
   [
@@ -89,7 +90,7 @@ export const classifyNumberHeader = createClassifier([
   [
     'accountAmount',
     `net, netto, neto, líquido, нетто, total amount, billing, billed, account currency, card currency,
-    kontowährung, валюте счета, валюту счета, валюте карты, валюті картки, валюті карти, валюті рахунку,
+    kontowährung, abrechnung*, buchungsbetrag, валюте счета, валюту счета, валюте карты, валюті картки, валюті карти, валюті рахунку,
     сумма платежа`,
   ],
   [
@@ -141,12 +142,9 @@ export const classifyTextHeader = createClassifier([
     country, land, ort, stadt, ville, pays, ciudad, país, cidade, città, paese, город, страна, місто, країна,
     email, mail, phone, url, emoji, receipt, attachment, imagen, ^product$, produkt, produit, producto, produto,
     prodotto, продукт, time, zone, timezone, uhrzeit, zeit*, hora, heure, ora, mandat*, gläubiger*, kundenreferenz,
-    sammlerreferenz, референс, bank, bankname, banco, banque, банк, split, parcela, pointage, impact, created by`,
+    sammlerreferenz, референс, ^bank$, bank name, bankname, ^banco$, ^banque$, банк*, split, parcela, pointage, impact, created by`,
   ],
-  [
-    'status',
-    'status, state, stato, estado, état, statut, situação, situación, статус, стан, состояние, ^info$',
-  ],
+  ['status', 'status, state, stato, estado, état, statut, situação, situación, статус, стан, состояние'],
   ['category', '*categor*, *catégor*, *kategorie*, категори*, категорі*, rubro, moneymap'],
   [
     'type',
@@ -173,14 +171,14 @@ export const classifyTextHeader = createClassifier([
   [
     'description',
     `descri*, desc, narrati*, narration, particulars, title, label, text, *text, beschreibung*, bezeichnung, titel,
-    libellé*, intitulé, ^opération$, concepto, histórico, lançamento*, título, ^operazione$, ^movimento$,
+    libellé*, intitulé, ^opération$, concepto, lançamento*, título, ^operazione$, ^movimento$,
     ^movimentação$, transação, описание, опис, операция, операція, содержание`,
   ],
   [
     'detail',
     `detail*, détail*, detalle*, detalhe*, dettagli*, memo, note*, nota*, notiz*, reference, referencia, référence,
     *referenz, remark*, comment*, comentario*, purpose, message, subject, info*, *zweck, mitteilung*, bemerkung*,
-    betreff, motif, communication, datos, observa*, motivo, complemento, causale, детали, деталі, назначение,
+    betreff, motif, communication, histórico, datos, observa*, motivo, complemento, causale, детали, деталі, назначение,
     призначення, комментарий, коментар, примечание, примітка, основание`,
   ],
 ]);

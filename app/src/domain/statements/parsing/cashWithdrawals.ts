@@ -3,7 +3,8 @@ import { createMatcher, toKeywordText } from '../keywords';
 const hasWithdrawalKeyword = createMatcher(
   `atm, abm, cash withdraw*, cash wdl, cash advance, cash machine, cashpoint, cash disbursement, withdrawal cash,
   ^lnk, bargeld, bargeldaus*, bargeldab*, bargeldbezug, barauszahlung, barabhebung, barbehebung, barbezug,
-  *geldautomat*, gaa, ga nr*, bankomat, bankomatbehebung, bezug bancomat, bancomat bezug, bancomatbezug, postomat,
+  *geldautomat*, gaa, ga nr*, bankomat, bankomatbehebung, bezug bancomat, bezug * bancomat,
+  bancomat bezug, bancomatbezug, postomat,
   retrait, retraits, ret dab, cajero*, retirada de efectivo, retirada efectivo, retiro de efectivo,
   retiro efectivo, retiro en efectivo, disposición de efectivo, disposición efectivo, disp efectivo,
   reintegro efectivo, ^reintegro, extracción, saque, saques, caixa eletrônico, banco24*, banco 24*, levantamento,

@@ -105,9 +105,12 @@ export function createRowParser(
   ): SkipReason | null {
     const hasAmount = amountError === null;
     const hasSummary = cells.some((cell) => hasSummaryKeyword(toKeywordText(cell)));
-    if (hasDate) return amountError?.reason === 'missingAmount' && hasSummary ? 'balance' : null;
+    if (hasDate)
+      return (amountError?.reason === 'missingAmount' && hasSummary) || cells.some(isBalanceDescription)
+        ? 'balance'
+        : null;
     const hasDateDigits = /^\W*\d/.test(cells[dateIndex] ?? '');
-    if (hasSummary && !hasDateDigits) return 'balance';
+    if ((hasSummary && !hasDateDigits) || cells.some(isBalanceDescription)) return 'balance';
     if (hasAmount || (hasDateDigits && /\d/.test(amountError.offendingCell))) return null;
     // A transaction whose cells are shifted by a missing or extra delimiter must not pass for a title.
     return isTransactionLike(cells) ? null : 'title';
@@ -142,7 +145,9 @@ export function createRowParser(
     if (date === null) return rejectRow(cells, lineNumber, false, null);
 
     const description = readDescription(cells, money.amount);
-    if (isBalanceDescription(description)) return { skippedRow: { lineNumber, cells, reason: 'balance' } };
+    const isBalance =
+      description === '' ? cells.some(isBalanceDescription) : isBalanceDescription(description);
+    if (isBalance) return { skippedRow: { lineNumber, cells, reason: 'balance' } };
     const merchantCode = mcc < 0 ? null : readMcc(cells[mcc] ?? '');
     return {
       row: {

@@ -64,11 +64,13 @@ export const hasSummaryKeyword = createMatcher(
 /** Money that reaches the holder, on a bank account or a card. */
 export const hasCreditKeyword = createMatcher(
   `thank you, thankyou, payment received, refund*, return, reversal, rebate, cashback, statement credit, ^credit$,
+  credits$, directpay, ^online payment$, ^mobile payment$,
   deposit, salary, payroll, wages, income, dividend*, interest paid, interest earned, ^interest$, transfer from,
   received, top up, topup, gehalt, lohn, rente, *gutschrift*, *erstattung, *eingang, einzahlung, zinsen, besten dank,
   salaire, remboursement, avoir, reçu, reçus, intérêts, merci, nómina, sueldo, salario, abono, ingreso, devolución,
   reembolso, recibida, recibido, gracias, intereses, recebid*, estorno, rendimento*, resgate, pagamento efetuado,
-  pagto efetuado, stipendio, accredito, rimborso, storno, vostro favore, ricevuto, interessi, зарплат*,
+  pagto efetuado, ^pagamento$, ^pagamento on line$, inclusão de pagamento, su pago,
+  stipendio, accredito, rimborso, storno, vostro favore, ricevuto, interessi, зарплат*,
   заработн*, пополнени*, зачислени*, возврат*, поступлени*, дивиденд*, процент*, кэшбэк, заробітн*, поповненн*,
   зарахуванн*, поверненн*, кешбек*, відсотк*`,
 );
