@@ -74,6 +74,8 @@ export default defineConfig([
     files: ['**/*.config.js', 'test/setup/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
+  // Playwright reads a fixture's dependencies from its destructuring pattern, which may be empty.
+  { files: ['test/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   restrictImports(['app/**', 'server/**'], []),
   restrictImports(['app/src/{components,hooks}/**'], ['screens']),
   restrictImports(['app/src/store/**'], ['screens', 'components', 'hooks']),

@@ -1,0 +1,3 @@
+export function PendingScansCard() {
+  return null;
+}

@@ -1,0 +1,27 @@
+import type { Ref } from 'react';
+import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
+
+import { type TextVariant, useTypography } from './Text';
+import { type ColorToken, useColors } from '../../hooks/useColors';
+
+export interface TextInputProps extends NativeTextInputProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  ref?: Ref<NativeTextInput>;
+}
+
+/** A bare input with the design's typography. Forms use TextField. */
+export function TextInput({ variant = 'row', color = 'text', style, ...props }: TextInputProps) {
+  const colors = useColors();
+  const weight = props.value ? undefined : 'regular';
+  const { fontStyle, maxFontSizeMultiplier } = useTypography({ variant, color, weight }, props.value);
+  return (
+    <NativeTextInput
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      placeholderTextColor={color === 'headerText' ? colors.headerTextSecondary : colors.textSecondary}
+      selectionColor={colors.primary}
+      style={[fontStyle, { padding: 0, minWidth: 0, outlineWidth: 0, outlineStyle: 'solid' }, style]}
+      {...props}
+    />
+  );
+}

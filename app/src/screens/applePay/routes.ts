@@ -1,0 +1,5 @@
+export type ApplePayParamList = {
+  ApplePay: undefined;
+};
+
+export const applePayScreens = {};

@@ -1,0 +1,5 @@
+export type BudgetParamList = {
+  Budget: undefined;
+};
+
+export const budgetScreens = {};

@@ -1,0 +1,6 @@
+export type ImportReviewParamList = {
+  ImportReview: undefined;
+  ImportHistory: undefined;
+};
+
+export const importReviewScreens = {};

@@ -1,0 +1,7 @@
+export type PremiumParamList = {
+  /** After a purchase, `nextScreen` replaces the paywall. Without it the paywall closes. */
+  Paywall: { reason?: 'scanQuota' | 'ask'; nextScreen?: 'Scan' } | undefined;
+  Subscription: undefined;
+};
+
+export const premiumScreens = {};

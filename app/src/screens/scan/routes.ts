@@ -1,0 +1,6 @@
+export type ScanParamList = {
+  Scan: undefined;
+  ReceiptReview: undefined;
+};
+
+export const scanScreens = {};

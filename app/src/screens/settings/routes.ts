@@ -1,0 +1,6 @@
+export type SettingsParamList = {
+  Settings: undefined;
+  Privacy: undefined;
+};
+
+export const settingsScreens = {};

@@ -1,0 +1,3 @@
+export interface HomeWidget {
+  clear(): Promise<void>;
+}

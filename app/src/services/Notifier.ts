@@ -1,0 +1,4 @@
+export interface Notifier {
+  requestPermission(): Promise<boolean>;
+  cancelAll(): Promise<void>;
+}

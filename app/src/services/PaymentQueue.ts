@@ -1,0 +1,3 @@
+export interface PaymentQueue {
+  clear(): Promise<void>;
+}

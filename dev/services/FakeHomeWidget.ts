@@ -1,0 +1,5 @@
+import type { HomeWidget } from '../../app/src/services/HomeWidget';
+
+export class FakeHomeWidget implements HomeWidget {
+  async clear() {}
+}
