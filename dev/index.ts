@@ -17,6 +17,7 @@ import { registerApp } from '../app/src/registerApp';
 import { createHttpApiClient } from '../app/src/services/createHttpApiClient';
 import { createDeviceConnectivity } from '../app/src/services/device/createDeviceConnectivity';
 import { createDeviceFileAccess } from '../app/src/services/device/createDeviceFileAccess';
+import { createDeviceLocale } from '../app/src/services/device/createDeviceLocale';
 import { createDevicePhotoStore } from '../app/src/services/device/createDevicePhotoStore';
 
 const SERVER_PORT = process.env.EXPO_PUBLIC_SERVER_PORT ?? '4100';
@@ -46,6 +47,7 @@ registerApp({
   connectivity: createDeviceConnectivity(),
   fileAccess: isBrowser ? createBrowserFileAccess() : createDeviceFileAccess(),
   keyValueStore: AsyncStorage,
+  locale: createDeviceLocale(),
   photoStore: isBrowser ? createBrowserPhotoStore() : createDevicePhotoStore(),
   createId: randomUUID,
 });

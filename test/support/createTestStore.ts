@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { MemoryKeyValueStore } from './MemoryKeyValueStore';
 import { MemoryPhotoStore } from './MemoryPhotoStore';
+import { createFormatter } from '../../app/src/i18n/createFormatter';
 import { type ApiClient, ServerUnreachableError } from '../../app/src/services/ApiClient';
 import type { FileAccess, OutgoingFile, PickedFile } from '../../app/src/services/FileAccess';
 import { loadStore } from '../../app/src/store/loadStore';
@@ -55,6 +56,10 @@ export function createTestServices(apiClient: Partial<ApiClient> = {}) {
     fileAccess: new MemoryFileAccess(photoStore),
     homeWidget: new FakeHomeWidget(),
     keyValueStore,
+    locale: {
+      getLanguage: () => 'en' as const,
+      getFormatter: (language: string) => createFormatter(language),
+    },
     notifier: new FakeNotifier(),
     paymentQueue: new FakePaymentQueue(new MemoryKeyValueStore()),
     photoStore,

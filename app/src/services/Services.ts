@@ -1,6 +1,7 @@
 import type { ApiClient } from './ApiClient';
 import type { Billing } from './Billing';
 import type { Connectivity } from './Connectivity';
+import type { DeviceLocale } from './DeviceLocale';
 import type { FileAccess } from './FileAccess';
 import type { HomeWidget } from './HomeWidget';
 import type { KeyValueStore } from './KeyValueStore';
@@ -16,6 +17,7 @@ export interface Services {
   fileAccess: FileAccess;
   homeWidget: HomeWidget;
   keyValueStore: KeyValueStore;
+  locale: DeviceLocale;
   notifier: Notifier;
   paymentQueue: PaymentQueue;
   photoStore: PhotoStore;

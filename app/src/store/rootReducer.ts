@@ -5,6 +5,7 @@ import { applePaySlice } from './applePay/applePaySlice';
 import { budgetSlice } from './budget/budgetSlice';
 import { categoriesSlice } from './categories/categoriesSlice';
 import { correctionsSlice } from './corrections/correctionsSlice';
+import { importMappingsSlice } from './importMappings/importMappingsSlice';
 import { importsSlice } from './imports/importsSlice';
 import { ledgerReducer } from './ledger/ledgerReducer';
 import { premiumSlice } from './premium/premiumSlice';
@@ -21,6 +22,7 @@ const combinedReducer = combineSlices(
   budgetSlice,
   categoriesSlice,
   correctionsSlice,
+  importMappingsSlice,
   importsSlice,
   premiumSlice,
   ratesSlice,
