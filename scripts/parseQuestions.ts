@@ -1,8 +1,9 @@
-import { calendarDateSchema } from '@tallyroll/common/api/primitives';
 import { parseArgs } from 'node:util';
 
-import { toCalendarDate } from '../app/src/domain/calendar/calendarDates';
 import { describeQuestion } from './questions/describeQuestion';
+import { toCalendarDate } from '../app/src/domain/calendar/calendarDates';
+
+import { calendarDateSchema } from '@tallyroll/common/api/primitives';
 
 const USAGE = 'Usage: npm run -s questions:parse -- [--today YYYY-MM-DD] QUESTION...';
 

@@ -2,8 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 
-import { getMonthRange } from '../../app/src/domain/calendar/calendarDates';
 import { describeQuestion } from './describeQuestion';
+import { getMonthRange } from '../../app/src/domain/calendar/calendarDates';
 
 const TODAY = '2026-03-19';
 const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures');

@@ -1,7 +1,7 @@
-import { askRequestSchema, MAX_QUESTION_LENGTH } from '@tallyroll/common/api/ask';
-
 import { resolvePeriod } from '../../app/src/domain/questions/resolvePeriod';
 import { parseQuestion } from '../../server/src/questions/parseQuestion';
+
+import { askRequestSchema, MAX_QUESTION_LENGTH } from '@tallyroll/common/api/ask';
 
 /** Runs the server's parser and the app's period resolution on `question`. */
 export function describeQuestion(question: string, today: string) {

@@ -33,7 +33,8 @@ export function createLexicon(vocabulary: Vocabulary): Lexicon {
   for (const [unit, entry] of getEntries(vocabulary.units)) phrases.addPhrases(entry, { unit });
   for (const [key, entry] of getEntries(vocabulary.numbers))
     phrases.addPhrases(entry, { number: Number(key) });
-  addList(vocabulary.ordinals, (index) => ({ ordinal: index + 1 }));
+  for (const [key, entry] of getEntries(vocabulary.ordinals))
+    phrases.addPhrases(entry, { ordinal: Number(key) });
   addList(vocabulary.frequencies, (index) => ({ frequency: AVERAGE_UNITS[index] }));
   addList(vocabulary.weekdays, (index) => ({ period: { kind: 'weekday', weekday: index + 1 } }));
   addList(vocabulary.seasons, (index) => ({ period: createMonths(index * 3 + 3) }));

@@ -52,7 +52,7 @@ function parseUncountedUnit(unit: PeriodUnit, modifiers: Lexeme[]): PartValue {
   return containsRole(modifiers, 'current') ? createRelative(unit, 0) : { kind: 'unit', unit };
 }
 
-function parseUnit(head: Lexeme, modifiers: Lexeme[], predecessor: Lexeme | undefined): PartValue {
+function parseUnit(head: Lexeme, modifiers: Lexeme[], followsPer: boolean): PartValue {
   const unit = head.unit!;
   const count = modifiers.find(({ number }) => number !== undefined)?.number;
   const ordinal = modifiers.find((modifier) => modifier.ordinal)?.ordinal;
@@ -63,7 +63,7 @@ function parseUnit(head: Lexeme, modifiers: Lexeme[], predecessor: Lexeme | unde
   if (count && unit === 'quarter' && !hasModifierRole) return parseNumberedUnit(unit, count);
   if (unit === 'fortnight' || unit === 'halfYear') return parseCompoundUnit(unit, modifiers);
   if (unit !== 'weekend' && unit !== 'quarter' && !hasModifierRole) {
-    if (hasRole(modifiers.at(-1) ?? predecessor, 'per')) return { kind: 'frequency', unit };
+    if (followsPer) return { kind: 'frequency', unit };
   }
   if (count === undefined) {
     // Ukrainian and Russian have no singular for "weekend".
@@ -93,6 +93,14 @@ function isDayAfterMonth(lexemes: Lexeme[], index: number): boolean {
   );
 }
 
+/** German "im Monat" is "per month", but "im Monat März" is March. */
+function isFrequency(lexemes: Lexeme[], unitIndex: number): boolean {
+  const previous = lexemes[unitIndex - 1];
+  const next = lexemes.slice(unitIndex + 1).find((lexeme) => !hasRole(lexeme, 'link', 'from'));
+  const isNamed = hasRole(previous, 'merchantPreposition') && (next?.period !== undefined || isNumeral(next));
+  return hasRole(previous, 'per') && !isNamed;
+}
+
 /** Finds the time expressions among `lexemes`, in order. */
 export function findPeriodParts(lexemes: Lexeme[]): PeriodPart[] {
   const parts: PeriodPart[] = [];
@@ -117,7 +125,8 @@ export function findPeriodParts(lexemes: Lexeme[]): PeriodPart[] {
 
   // Units take their modifiers first: "март прошлого года" is March of last year, not last March.
   lexemes.forEach((lexeme, index) => {
-    if (lexeme.unit) addPart(index, true, (modifiers) => parseUnit(lexeme, modifiers, lexemes[index - 1]));
+    if (lexeme.unit)
+      addPart(index, true, (modifiers) => parseUnit(lexeme, modifiers, isFrequency(lexemes, index)));
   });
   lexemes.forEach(({ period, frequency, number, ordinal, roles }, index) => {
     const range = { firstIndex: index, lastIndex: index };

@@ -5,7 +5,7 @@ import { suggestItemCategory } from '@tallyroll/common/categorization/suggestIte
 import { PhraseTrie } from './PhraseTrie';
 
 /** Brands that people say in a shorter form than a bank statement prints. */
-const SPOKEN_BRANDS = `apple, google, steam, paypal, pret, costa, m&s, marks and spencer, sainsbury's, trader joe's,
+const SPOKEN_BRANDS = `google, steam, paypal, pret, costa, m&s, marks and spencer, sainsbury's, trader joe's,
   nando's, mcdonald's, mcdo, macdo, maccies, el corte inglés, the body shop, la poste, disney+, 99 app, яндекс,
   яндекс такси, нов* пошт*, розетці, красно* и бело*, амазон, нетфлікс, нетфликс, убер, болт, глово, спотіфай, спотифай`;
 const CYRILLIC_WORD_PATTERN = /(\p{Script=Cyrillic}{4,}?)[аеиоуыяіє]?(?!\p{L}|\*)/gu;

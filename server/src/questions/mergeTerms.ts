@@ -1,5 +1,5 @@
 import { isKnownItem } from './knownNames';
-import { findPredecessor, hasRole, type Lexeme } from './lexeme';
+import { containsRole, findPredecessor, hasRole, type Lexeme } from './lexeme';
 import type { Vocabulary } from './vocabulary/Vocabulary';
 
 const CAPITALIZED_PATTERN = /^\p{Lu}/u;
@@ -37,10 +37,13 @@ function markProperNouns(question: string, lexemes: Lexeme[], vocabulary: Vocabu
 function convertNameWords(question: string, lexemes: Lexeme[]): Lexeme[] {
   return lexemes.map((lexeme, index) => {
     if (lexeme.isTerm || !lexeme.isProperNoun) return lexeme;
-    const neighbors = [lexemes[index - 1], lexemes[index + 1]].filter((neighbor) => neighbor?.isProperNoun);
-    const followsPreposition = hasRole(findPredecessor(lexemes, index), 'merchantPreposition');
-    const isName = neighbors.length > 0 || (followsPreposition && !lexeme.category);
-    return isName ? createTerm(question, lexeme, lexeme) : lexeme;
+    const runStart = lexemes.slice(0, index).findLastIndex(({ isProperNoun }) => !isProperNoun) + 1;
+    const runEnd = lexemes.findIndex(({ isProperNoun }, otherIndex) => otherIndex > index && !isProperNoun);
+    const run = lexemes.slice(runStart, runEnd < 0 ? undefined : runEnd);
+    const followsPreposition = hasRole(findPredecessor(lexemes, runStart), 'merchantPreposition');
+    const isInName =
+      run.some(({ isTerm }) => isTerm) || (followsPreposition && !run.every(({ category }) => category));
+    return isInName ? createTerm(question, lexeme, lexeme) : lexeme;
   });
 }
 
@@ -65,10 +68,12 @@ function isCategoryOnly(lexeme: Lexeme): boolean {
 }
 
 /** True for "olive oil", "Aldi Süd" and "dog food", but not for "Starbucks coffee" or "Lidl groceries". */
-function isOneTerm(left: Lexeme, right: Lexeme): boolean {
+function isOneTerm(left: Lexeme, right: Lexeme, expectsObject: boolean): boolean {
   if (isCommonNoun(left) && isCategoryOnly(right)) return true;
-  if (isCategoryOnly(left) && isCommonNoun(right)) return true;
+  if (isCategoryOnly(left) && right.isTerm && !right.isBrand) return true;
   if (!left.isTerm || !right.isTerm) return false;
+  // Only the first word of a name can be capitalized: "Львівські круасани".
+  if (left.isProperNoun && !left.isBrand && !expectsObject) return true;
   if (left.isProperNoun || right.isProperNoun) return left.isProperNoun === right.isProperNoun;
   if (right.isBrand) return !left.isBrand && !isKnownItem(left.text);
   return !left.isBrand || !isKnownItem(right.text);
@@ -82,13 +87,33 @@ function isLinkedTerm(left: Lexeme, link: Lexeme | undefined, right: Lexeme): bo
   return hasRole(link, 'link') && isCommonNoun(right) && (isCommonNoun(left) || isCategoryOnly(left));
 }
 
+/** Decides whether each `occasionNoun` is a purchase or a filter. */
+function resolveOccasions(lexemes: Lexeme[]): Lexeme[] {
+  const hasFilter = lexemes.some(
+    (lexeme) => !hasRole(lexeme, 'occasionNoun') && (lexeme.isTerm || lexeme.category),
+  );
+  return lexemes.map((lexeme, index) => {
+    if (!hasRole(lexeme, 'occasionNoun')) return lexeme;
+    const isListed = [lexemes[index - 1], lexemes[index + 1]].some((neighbor) =>
+      hasRole(neighbor, 'conjunction'),
+    );
+    if (hasFilter && !isListed) return { ...lexeme, roles: [...lexeme.roles, 'purchaseNoun'] };
+    return {
+      ...lexeme,
+      roles: lexeme.roles.filter((role) => role === 'countedNoun'),
+      isTerm: !lexeme.category,
+    };
+  });
+}
+
 /** Joins the words of each merchant or item into one lexeme. */
 export function mergeTerms(question: string, lexemes: Lexeme[], vocabulary: Vocabulary): Lexeme[] {
+  const expectsObject = containsRole(lexemes, 'buyVerb');
   const merged: Lexeme[] = [];
   for (const lexeme of convertNameWords(question, markProperNouns(question, lexemes, vocabulary))) {
     const previous = merged.at(-1);
     const beforePrevious = merged.at(-2);
-    if (previous && (isOneWord(question, previous, lexeme) || isOneTerm(previous, lexeme))) {
+    if (previous && (isOneWord(question, previous, lexeme) || isOneTerm(previous, lexeme, expectsObject))) {
       merged.splice(-1, 1, createTerm(question, previous, lexeme));
     } else if (beforePrevious && isLinkedTerm(beforePrevious, previous, lexeme)) {
       merged.splice(-2, 2, createTerm(question, beforePrevious, lexeme));
@@ -96,5 +121,5 @@ export function mergeTerms(question: string, lexemes: Lexeme[], vocabulary: Voca
       merged.push(lexeme);
     }
   }
-  return merged;
+  return resolveOccasions(merged);
 }

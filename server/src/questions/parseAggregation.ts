@@ -42,38 +42,64 @@ function findGroupNoun(lexemes: Lexeme[]): GroupBy | null {
   return isGrouping ? 'merchant' : null;
 }
 
-function findImpliedGroup(lexemes: Lexeme[]): GroupBy | null {
+function isQuestionWord(lexeme: Lexeme | undefined): boolean {
+  return (
+    hasRole(lexeme, 'what') || (hasRole(lexeme, 'selector') && !hasRole(lexeme, 'topicPreposition', 'per'))
+  );
+}
+
+function findImpliedGroup(lexemes: Lexeme[], filters: Filters): GroupBy | null {
   if (asksWhere(lexemes)) return 'merchant';
-  if (containsRole(lexemes, 'breakdown')) return 'category';
+  // One category splits by merchant: "Which supermarket do I spend most at?"
+  const groupBy = filters.categories.length === 1 ? 'merchant' : 'category';
+  if (containsRole(lexemes, 'breakdown')) return groupBy;
   // "What do I buy most?" asks for items, which are not a group.
-  const ranksSpending = containsRole(lexemes, 'most', 'least') && !containsRole(lexemes, 'buyVerb');
-  return ranksSpending && containsRole(lexemes, 'what') ? 'category' : null;
+  const ranksItems = groupBy === 'category' && containsRole(lexemes, 'buyVerb', 'mostOften');
+  return containsRole(lexemes, ...RANKING_ROLES) && !ranksItems && lexemes.some(isQuestionWord)
+    ? groupBy
+    : null;
 }
 
 function asksForCount(lexemes: Lexeme[]): boolean {
-  if (containsRole(lexemes, 'count', 'mostOften')) return true;
+  // French "combien de" counts, except before a category: "combien de frais bancaires".
+  const isCount = (lexeme: Lexeme, index: number) =>
+    hasRole(lexeme, 'count', 'mostOften') && !(hasRole(lexeme, 'howMuch') && lexemes[index + 1]?.category);
+  if (lexemes.some(isCount)) return true;
   return containsRole(lexemes, 'howMuch') && containsRole(lexemes, 'countedNoun');
+}
+
+/** False where the noun is a topic ("на покупки") or a modifier ("expense category"). */
+function namesPurchase(lexemes: Lexeme[]): boolean {
+  return lexemes.some(
+    (lexeme, index) =>
+      hasRole(lexeme, 'purchaseNoun') &&
+      !hasRole(lexemes[index - 1], 'topicPreposition') &&
+      !hasRole(lexemes[index + 1], 'categoryNoun'),
+  );
 }
 
 function findUngroupedAggregate(lexemes: Lexeme[]): Aggregate {
   if (containsRole(lexemes, 'latest', 'previous', 'trailing')) return 'list';
   if (containsRole(lexemes, 'howMuch', 'sum')) return 'sum';
   if (containsRole(lexemes, 'list', 'buyVerb')) return 'list';
-  const namesPurchases = lexemes.some(
-    (lexeme, index) => hasRole(lexeme, 'purchaseNoun') && !hasRole(lexemes[index - 1], 'topicPreposition'),
+  const selectsPurchases = lexemes.some(
+    (lexeme, index) => lexeme.category && isQuestionWord(lexemes[index - 1]),
   );
-  return namesPurchases && !containsRole(lexemes, 'spendVerb', 'costVerb', 'spendingNoun') ? 'list' : 'sum';
+  if (selectsPurchases) return 'list';
+  return namesPurchase(lexemes) && !containsRole(lexemes, 'spendVerb', 'costVerb', 'spendingNoun')
+    ? 'list'
+    : 'sum';
 }
 
 /** Returns null for a combination that a query cannot express, such as a comparison. */
 export function parseAggregation(lexemes: Lexeme[], filters: Filters): Aggregation | null {
   const groupNoun = findGroupNoun(lexemes);
-  const groupBy = groupNoun ?? findImpliedGroup(lexemes);
+  const groupBy = groupNoun ?? findImpliedGroup(lexemes, filters);
   const isAverage = containsRole(lexemes, 'average');
 
   if (containsRole(lexemes, 'max', 'min')) {
     const isMinimum = containsRole(lexemes, 'min');
-    const ranksGroups = groupNoun && filters.itemTerms.length === 0 && !containsRole(lexemes, 'purchaseNoun');
+    const ranksGroups = groupNoun && filters.itemTerms.length === 0 && !namesPurchase(lexemes);
     if (!ranksGroups) return isAverage ? null : { aggregate: isMinimum ? 'min' : 'max', groupBy: null };
     return { aggregate: isAverage ? 'average' : 'sum', groupBy, isAscending: isMinimum || undefined };
   }

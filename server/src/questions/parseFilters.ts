@@ -27,8 +27,18 @@ function isInTermPosition(lexemes: Lexeme[], index: number): boolean {
   const term = lexemes[index]!;
   const introducer = findIntroducer(lexemes, index);
   if (term.isBrand || hasRole(introducer, ...PREPOSITION_ROLES, ...NOUN_ROLES)) return true;
-  if (hasRole(lexemes[index + 1], ...NOUN_ROLES) || containsRole(lexemes, 'buyVerb', 'costVerb')) return true;
-  return isKnownItem(term.text) || (term.isProperNoun && containsRole(lexemes, 'visitVerb', 'spendVerb'));
+  if (hasRole(lexemes[index + 1], ...NOUN_ROLES) || hasRole(introducer, 'visitVerb')) return true;
+  // In "what did I buy", the question word is already the object.
+  const lacksObject = containsRole(lexemes, 'buyVerb') && !containsRole(lexemes, 'what');
+  if (lacksObject || containsRole(lexemes, 'costVerb')) return true;
+  const isSingleWord = !term.text.includes(' ');
+  if (
+    isSingleWord &&
+    hasRole(introducer, 'sum', 'count', 'average', 'max', 'min') &&
+    !containsRole(lexemes, 'filler')
+  )
+    return true;
+  return isKnownItem(term.text) || (term.isProperNoun && containsRole(lexemes, 'visitVerb'));
 }
 
 function classifyTerm(lexemes: Lexeme[], index: number): TermKind {
@@ -41,6 +51,7 @@ function classifyTerm(lexemes: Lexeme[], index: number): TermKind {
   if (term.isBrand || hasMerchantNoun) return 'merchants';
   if (followsMerchantPreposition && !followsTopicPreposition) return 'merchants';
   if (isKnownItem(term.text) && !(term.isProperNoun && followsMerchantPreposition)) return 'itemTerms';
+  if (hasRole(introducer, 'visitVerb') && !hasRole(introducer, 'filler')) return 'merchants';
   if (term.isProperNoun) return hasRole(introducer, 'buyVerb') ? 'itemTerms' : 'merchants';
 
   // Spanish "en el mercadillo" is a location, and "en flores" is a topic.
@@ -59,7 +70,12 @@ function namesCategory(lexemes: Lexeme[], index: number, hasMerchant: boolean): 
   const isAggregated = hasRole(governor, 'sum', 'count', 'average', 'list', 'breakdown', 'max', 'min');
   const isModified = hasRole(lexemes[index + 1], 'max', 'min', 'average');
   const isOnlyFilter = !hasMerchant && !lexemes[index + 1]?.category && !lexemes[index + 1]?.isTerm;
-  return hasRole(introducer, 'topicPreposition') && !isAggregated && !isModified && isOnlyFilter;
+  const isPriced =
+    lexemes[index]!.category === 'groceries' &&
+    containsRole(lexemes, 'costVerb') &&
+    !containsRole(lexemes, 'max', 'min');
+  const isTopic = hasRole(introducer, 'topicPreposition') && !isAggregated;
+  return (isTopic || isPriced) && !isModified && isOnlyFilter;
 }
 
 /** Terms of one kind are alternatives, so each after the first needs an "and" or an "or". */

@@ -5,7 +5,7 @@ import type { Meaning } from './createLexicon';
 
 export type DateOrder = 'DMY' | 'MDY' | 'ambiguous';
 
-const YEAR_PATTERN = /^((?:19|20)\d\d)[гр]?$/;
+const YEAR_PATTERN = /^((?:19|20)\d\d)(?:-?\p{Script=Cyrillic}{1,2})?$/u;
 const ORDINAL_PATTERN = /^(\d{1,2})(?:st|nd|rd|th|er|ere|e|eme|[ºª°o]|-?\p{Script=Cyrillic}{1,2})$/u;
 const ISO_DATE_PATTERN = /^(\d{4})-(\d\d)(?:-(\d\d))?$/;
 const MONTH_YEAR_PATTERN = /^(\d\d?)[./](\d{4})$/;

@@ -25,6 +25,10 @@ function getLeadingLexemes(lexemes: Lexeme[], part: PeriodPart): Lexeme[] {
   return preceding.slice(preceding.findLastIndex((lexeme) => !hasRole(lexeme, ...CONNECTOR_ROLES)) + 1);
 }
 
+function isMonthName(part: PeriodPart): boolean {
+  return part.kind === 'period' && part.period.kind === 'months';
+}
+
 function parseRange(lexemes: Lexeme[], parts: PeriodPart[]): Period | null {
   const isBetween = containsRole(getLeadingLexemes(lexemes, parts[0]!), 'between');
   for (let index = 1; index < parts.length; index++) {
@@ -40,7 +44,7 @@ function parseRange(lexemes: Lexeme[], parts: PeriodPart[]): Period | null {
       continue;
     const isJoined = containsRole(gap, 'conjunction') && (isBetween || areConsecutive(start, end));
     // The hyphen of "Jan-Mar" is not a token.
-    const isHyphenated = gap.length === 0 && start.kind === 'months' && end.kind === 'months';
+    const isHyphenated = gap.length === 0 && isMonthName(parts[index - 1]!) && isMonthName(parts[index]!);
     if (isJoined || isHyphenated || containsRole(gap, 'rangeEnd', 'until')) return createRange(start, end);
   }
   return null;
@@ -50,12 +54,23 @@ function parseSinglePeriod(lexemes: Lexeme[], parts: PeriodPart[]): Period | nul
   const boundary = combinePeriodParts(parts);
   if (!boundary || !isPossibleDate(boundary)) return null;
   const leading = getLeadingLexemes(lexemes, parts[0]!);
+  const isUnitToDate = parts.every(({ kind }) => kind === 'unit') && containsRole(lexemes, 'toDate');
   const isOpenRange =
     containsRole(leading, 'since') ||
+    isUnitToDate ||
     (containsRole(leading, 'from') && (containsRole(lexemes, 'toDate') || containsRole(leading, 'startOf')));
 
   if (isOpenRange) {
     if (containsRole(leading, 'endOf')) return null;
+    if (
+      boundary.kind === 'relative' &&
+      boundary.unit !== 'weekend' &&
+      boundary.unit !== 'day' &&
+      containsRole(lexemes, 'ago')
+    ) {
+      // "Desde hace tres meses" counts back from today.
+      return { kind: 'rolling', unit: boundary.unit, count: -boundary.offset };
+    }
     return boundary.kind === 'rolling' ? boundary : { kind: 'since', boundary };
   }
   if (containsRole(leading, 'startOf', 'between')) return null;
@@ -84,7 +99,7 @@ function combineTimeExpressions(lexemes: Lexeme[], parts: PeriodPart[]): Period 
 function selectsUnit(lexemes: Lexeme[], part: PeriodPart): boolean {
   const predecessor = lexemes[part.firstIndex - 1];
   const isPreposition = hasRole(predecessor, 'topicPreposition');
-  return part.kind === 'unit' && hasRole(predecessor, 'selector') && !isPreposition;
+  return part.kind === 'unit' && hasRole(predecessor, 'selector', 'breakdown') && !isPreposition;
 }
 
 function isBoundaryWord(lexeme: Lexeme): boolean {

@@ -40,7 +40,8 @@ function isAboutSpending(
   const hasFilter = Object.values(filters).some((values) => values.length > 0);
   if (containsRole(lexemes, ...MONEY_ROLES, 'breakdown', 'categoryNoun')) return true;
   if (filters.categories.includes('income')) return true;
-  if (containsRole(lexemes, ...AGGREGATE_ROLES)) return hasFilter || hasPeriod || isGrouped;
+  const hasVisitVerb = lexemes.some((lexeme) => hasRole(lexeme, 'visitVerb') && !hasRole(lexeme, 'filler'));
+  if (hasVisitVerb || containsRole(lexemes, ...AGGREGATE_ROLES)) return hasFilter || hasPeriod || isGrouped;
   // Keywords alone are a question too: "coffee yesterday".
   const isSentence =
     containsRole(lexemes, 'what', 'where') ||
@@ -48,19 +49,19 @@ function isAboutSpending(
   return (hasFilter || hasPeriod || isGrouped) && !isSentence;
 }
 
-/** Drops the 5 of "top 5 stores", because every group is listed in order. */
-function removeRankLimit(lexemes: Lexeme[]): Lexeme[] {
-  return lexemes.filter(
-    ({ number }, index) =>
-      !number ||
-      ![lexemes[index - 1], lexemes[index + 1]].some((neighbor) => hasRole(neighbor, 'max')) ||
-      lexemes[index + 1]?.unit,
+/** True for the 5 of "top 5 stores" and "my last 5 purchases". The answer lists every result in order. */
+function isResultLimit(lexemes: Lexeme[], index: number): boolean {
+  const [previous, lexeme, next] = [lexemes[index - 1], lexemes[index], lexemes[index + 1]];
+  if (!lexeme?.number || previous?.period || next?.period || next?.unit || lexemes[index + 2]?.unit)
+    return false;
+  return [previous, next].some((neighbor) =>
+    hasRole(neighbor, 'max', 'min', 'latest', 'previous', 'trailing'),
   );
 }
 
 function parseLexemes(lexemes: Lexeme[]): SpendingQuery | null {
   if (containsRole(lexemes, 'unsupported')) return null;
-  const parsedPeriod = parsePeriod(removeRankLimit(lexemes));
+  const parsedPeriod = parsePeriod(lexemes.filter((_, index) => !isResultLimit(lexemes, index)));
   if (!parsedPeriod) return null;
   const { period, averageUnit, remainingLexemes } = parsedPeriod;
   const filters = parseFilters(remainingLexemes);

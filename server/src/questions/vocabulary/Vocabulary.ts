@@ -32,6 +32,8 @@ export interface SpendingPhrases {
   spendingNoun: Phrases;
   /** Single transactions: "purchases". */
   purchaseNoun: Phrases;
+  /** A purchase beside a filter ("Uber rides"), and the filter itself otherwise ("How much on rides?"). */
+  occasionNoun: Phrases;
 }
 
 export interface AggregatePhrases {
@@ -118,6 +120,5 @@ export interface Vocabulary {
   /** The seasons that start in March, June, September and December. */
   seasons: readonly Phrases[];
   numbers: Record<number, Phrases>;
-  /** "First" to "fourth". */
-  ordinals: readonly Phrases[];
+  ordinals: Record<number, Phrases>;
 }
