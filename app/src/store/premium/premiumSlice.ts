@@ -1,17 +1,38 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
 
-import type { Entitlement } from '../../services/Billing';
+import { type Entitlement, entitlementSchema, getRemainingMs } from '../../domain/premium/entitlement';
 
-const initialState: { entitlement: Entitlement | null } = { entitlement: null };
+export const premiumStateSchema = z.object({
+  entitlement: entitlementSchema.nullable(),
+  /** Whether `entitlement` was unexpired at the last check. */
+  isActive: z.boolean(),
+});
+export type PremiumState = z.infer<typeof premiumStateSchema>;
 
+const initialState: PremiumState = { entitlement: null, isActive: false };
+
+/** A cache of the App Store's answer, so that Premium is known on the first frame. */
 export const premiumSlice = createSlice({
   name: 'premium',
   initialState,
-  reducers: {},
+  reducers: {
+    entitlementChecked: {
+      prepare: (entitlement: Entitlement | null) => ({
+        payload: { entitlement, isActive: getRemainingMs(entitlement) > 0 },
+      }),
+      reducer(state, { payload }: PayloadAction<PremiumState>) {
+        state.entitlement = payload.entitlement;
+        state.isActive = payload.isActive;
+      },
+    },
+  },
   selectors: {
-    selectIsPremium: ({ entitlement }) => entitlement !== null,
-    selectEntitlementToken: ({ entitlement }) => entitlement?.token,
+    selectEntitlement: ({ entitlement }) => entitlement,
+    selectIsPremium: ({ isActive }) => isActive,
+    selectEntitlementToken: ({ entitlement, isActive }) => (isActive ? entitlement?.token : undefined),
   },
 });
 
-export const { selectIsPremium, selectEntitlementToken } = premiumSlice.selectors;
+export const { entitlementChecked } = premiumSlice.actions;
+export const { selectEntitlement, selectIsPremium, selectEntitlementToken } = premiumSlice.selectors;

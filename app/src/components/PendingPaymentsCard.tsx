@@ -1,0 +1,3 @@
+export function PendingPaymentsCard() {
+  return null;
+}
