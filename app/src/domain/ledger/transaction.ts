@@ -55,7 +55,7 @@ export const originSchema = z.object({
 });
 export type Origin = z.infer<typeof originSchema>;
 
-export const transactionSchema = z.object({
+const transactionFieldsSchema = z.object({
   id: z.string(),
   accountId: z.string(),
   date: calendarDateSchema,
@@ -73,10 +73,22 @@ export const transactionSchema = z.object({
   /** Present when the transaction does not count as spending. */
   excludeReason: z.enum(['transfer', 'cash', 'duplicate', 'manual']).optional(),
   note: z.string().optional(),
+  /** Shared by the two sides of a transfer that an import paired. `wasExcluded` is this side's state before. */
+  transferPair: z.object({ id: z.string(), wasExcluded: z.boolean() }).optional(),
+  /** The pending row that the statement origin replaced. */
+  pendingOrigin: originSchema.optional(),
+  /** Set once the user has undone a link, so that the app does not restore it unasked. */
+  wasUnlinked: z.boolean().optional(),
+  createdAt: z.iso.datetime(),
+});
+export type LinkedPart = z.infer<typeof transactionFieldsSchema>;
+
+export const transactionSchema = transactionFieldsSchema.extend({
   receipt: receiptDetailsSchema.optional(),
   /** One entry for each linked source. The first is the source of the transaction. */
   origins: z.tuple([originSchema], originSchema),
-  createdAt: z.iso.datetime(),
+  /** For each of several `origins`, the fields that its own transaction had before the link. */
+  linkedParts: z.array(transactionFieldsSchema).optional(),
 });
 export type Transaction = z.infer<typeof transactionSchema>;
 
