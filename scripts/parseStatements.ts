@@ -1,4 +1,3 @@
-import { toDecimalString } from '@tallyroll/common/money';
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
@@ -8,6 +7,8 @@ import { installTextDecoder } from '../app/src/domain/statements/installTextDeco
 import { parseRows } from '../app/src/domain/statements/parseRows';
 import { readStatementFile } from '../app/src/domain/statements/readStatementFile';
 import type { DateOrder, ParsedRow } from '../app/src/domain/statements/types';
+
+import { toDecimalString } from '@tallyroll/common/money';
 
 const USAGE = 'Usage: npm run -s statements:parse -- [--date-order DMY|MDY] FILE...';
 /** The ISO 4217 code for "no currency". It stands in for the account's, which the command does not have. */

@@ -19,7 +19,7 @@ const SYMBOL_TABLE: readonly (readonly [symbols: string, currencies: string])[] 
   ['peso pesos', 'MXN ARS CLP COP UYU DOP'],
   ['r$ reais', 'BRL'],
   ['s/ soles', 'PEN'],
-  ['£ sterling', 'GBP'],
+  ['£ £gb sterling', 'GBP'],
   ['₴ грн гривня гривні гривень гривна гривны гривен hryvnia', 'UAH'],
   ['₽ р руб рубль рубля рубли рублей рублях rur', 'RUB'],
   ['fr sfr franken', 'CHF'],

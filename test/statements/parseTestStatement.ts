@@ -1,4 +1,3 @@
-import { toDecimalString } from '@tallyroll/common/money';
 
 import { runSynchronously } from '../../app/src/domain/runInChunks';
 import { detectLayout } from '../../app/src/domain/statements/detectLayout';
@@ -9,6 +8,8 @@ import {
   type ParsedRow,
   type StatementTable,
 } from '../../app/src/domain/statements/types';
+
+import { toDecimalString } from '@tallyroll/common/money';
 
 /** The ISO 4217 code for "no currency", which shows that a file named none. */
 const NO_CURRENCY = 'XXX';

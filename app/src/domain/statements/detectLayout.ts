@@ -15,17 +15,12 @@ import { findHeader, getHeaderSignature, type Header, isHeaderRow } from './dete
 import { type ColumnProfile, profileColumns } from './detection/profileColumns';
 import { findMostCommon } from './detection/statistics';
 import { toKeywordText } from './keywords';
+import { COLUMN_ROLES } from './mappingSchema';
 import { isBalanceDescription } from './parsing/isBalanceDescription';
 import { hasSummaryKeyword } from './parsing/rowKeywords';
 import { sampleRows } from './sampleRows';
 import { StatementError } from './StatementError';
-import {
-  COLUMN_ROLES,
-  type ColumnRole,
-  type StatementLayout,
-  type StatementMapping,
-  type StatementTable,
-} from './types';
+import { type ColumnRole, type StatementLayout, type StatementMapping, type StatementTable } from './types';
 
 /** How many rows around the transactions are searched for the currency. */
 const MAX_TITLE_ROW_COUNT = 30;

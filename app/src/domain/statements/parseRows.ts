@@ -2,11 +2,13 @@ import type { ChunkedTask } from '../runInChunks';
 import { isTransactionLike } from './detection/cellShapes';
 import { getHeaderSignature, isHeaderRow } from './detection/findHeader';
 import { detectLayout } from './detectLayout';
+import { createCashWithdrawalMarker } from './parsing/cashWithdrawals';
 import { appendDescription, createRowParser } from './parsing/createRowParser';
 import { sampleRows } from './sampleRows';
 import type { ParsedStatement, StatementLayout, StatementTable } from './types';
 
 const CHUNK_ROW_COUNT = 500;
+const PARSED_PROGRESS = 0.85;
 const SECTION_SAMPLE_ROW_COUNT = 100;
 /** Bounds the detection work; a real file has one section for each account or card. */
 const MAX_SECTION_COUNT = 20;
@@ -74,7 +76,7 @@ export function* parseRows(
 
   let continuedRowIndex = -1;
   for (let rowIndex = layout.firstDataRowIndex; rowIndex < rows.length; rowIndex++) {
-    if (rowIndex % CHUNK_ROW_COUNT === 0) yield rowIndex / rows.length;
+    if (rowIndex % CHUNK_ROW_COUNT === 0) yield (PARSED_PROGRESS * rowIndex) / rows.length;
     const cells = rows[rowIndex]!;
     const lineNumber = lineNumbers[rowIndex]!;
     const { row, unparseableRow, skippedRow } = parseRow(cells, lineNumber);
@@ -104,6 +106,12 @@ export function* parseRows(
         continuation && previousRow ? { ...skippedRow, reason: 'continuation' } : skippedRow,
       );
     }
+  }
+
+  const markCashWithdrawals = createCashWithdrawalMarker();
+  for (let rowIndex = 0; rowIndex < statement.rows.length; rowIndex += CHUNK_ROW_COUNT) {
+    markCashWithdrawals(statement.rows.slice(rowIndex, rowIndex + CHUNK_ROW_COUNT));
+    yield PARSED_PROGRESS + ((1 - PARSED_PROGRESS) * rowIndex) / statement.rows.length;
   }
   return statement;
 }

@@ -1,7 +1,10 @@
-import type { DecimalSeparator } from '@tallyroll/common/amountText';
+import type { z } from 'zod';
 
-/** The order of a numeric date's parts. A four-digit year or a month name overrides it. */
-export type DateOrder = 'DMY' | 'MDY' | 'YMD';
+import type { COLUMN_ROLES, DATE_ORDERS, mappingSchema } from './mappingSchema';
+
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
+export type DateOrder = (typeof DATE_ORDERS)[number];
+export type StatementMapping = z.infer<typeof mappingSchema>;
 
 /** A file as cells, before any column has a meaning. */
 export interface StatementTable {
@@ -9,46 +12,6 @@ export interface StatementTable {
   rows: string[][];
   /** For each of `rows`, the 1-based line (or worksheet row) on which it starts. */
   lineNumbers: number[];
-}
-
-export const COLUMN_ROLES = [
-  'date',
-  /** Read where the date cell is empty. */
-  'fallbackDate',
-  'amount',
-  'debit',
-  'credit',
-  /** A debit/credit mark beside an unsigned amount. */
-  'direction',
-  'currency',
-  'originalAmount',
-  'originalCurrency',
-  /** A fee that the amount does not include. */
-  'fee',
-  'status',
-  /** The bank's own transaction type and category, which can mark a cash withdrawal. */
-  'type',
-  'category',
-  'mcc',
-] as const;
-
-export type ColumnRole = (typeof COLUMN_ROLES)[number];
-
-/** How to read a table. It is plain JSON, so it can be remembered under its header signature. */
-export interface StatementMapping {
-  /** Zero-based column indexes. Rows need `date`, and `amount` or at least one of `debit` and `credit`. */
-  columns: Partial<Record<ColumnRole, number>>;
-  /** The columns joined into the description, the payee first. */
-  descriptionColumns: number[];
-  /** For files that name both parties: the columns that name the other party, by the direction of the row. */
-  partyColumns?: { payee: number; payer: number };
-  dateOrder: DateOrder;
-  /** For amount columns whose own cells fit both separators. */
-  decimalSeparator: DecimalSeparator;
-  /** True for card statements that list purchases as positive amounts. */
-  isSpendingPositive: boolean;
-  /** The currency of rows that name none. Null means the currency of the account. */
-  currency: string | null;
 }
 
 export interface ParsedRow {

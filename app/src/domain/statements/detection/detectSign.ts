@@ -1,13 +1,13 @@
 import { suggestMerchantCategory } from '@tallyroll/common/categorization/suggestMerchantCategory';
 
 import { toKeywordText } from '../keywords';
-import { readDirection } from '../parsing/createAmountReader';
-import { hasCreditKeyword, hasPurchaseKeyword, hasTransferKeyword } from '../parsing/rowKeywords';
 import { countBalanceSteps, getValues, negateValues } from './balances';
 import { type AmountColumns, hasNegativeAmount } from './detectAmountColumns';
 import { isCardHeader, isDirectionHeader } from './headerKeywords';
 import type { ColumnProfile } from './profileColumns';
 import { countMatches } from './statistics';
+import { readDirection } from '../parsing/createAmountReader';
+import { hasCreditKeyword, hasPurchaseKeyword, hasTransferKeyword } from '../parsing/rowKeywords';
 
 const MIN_MARKED_SHARE = 0.7;
 const MAX_DIRECTION_VALUE_COUNT = 12;

@@ -1,6 +1,6 @@
-import { cleanCell } from '../parsing/cellText';
 import { isTransactionLike, isWrittenDate, readAmountCell } from './cellShapes';
 import { classifyDateHeader, classifyNumberHeader, classifyTextHeader, toHeaderText } from './headerKeywords';
+import { cleanCell } from '../parsing/cellText';
 
 const MAX_TITLE_ROW_COUNT = 100;
 /** Sub-headings, an opening balance or undated pending rows can stand between a header and its first transaction. */

@@ -1,10 +1,10 @@
 import { findCurrencyCandidates } from '@tallyroll/common/currencySymbols';
 
 import { memoize } from '../memoize';
-import { cleanCell } from '../parsing/cellText';
 import { type AmountCell, isWrittenDate, readAmountCell } from './cellShapes';
 import { toHeaderText } from './headerKeywords';
 import { findMostCommon } from './statistics';
+import { cleanCell } from '../parsing/cellText';
 
 const MAX_CURRENCY_TEXT_LENGTH = 8;
 const SHAPE_SAMPLE_SIZE = 25;

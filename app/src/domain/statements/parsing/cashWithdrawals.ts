@@ -1,4 +1,6 @@
-import { createMatcher, toKeywordText } from '../keywords';
+import { createMatcher, splitPhrases, toKeywordText } from '../keywords';
+import { memoize } from '../memoize';
+import type { ParsedRow } from '../types';
 
 const hasWithdrawalKeyword = createMatcher(
   `atm, abm, cash withdraw*, cash wdl, cash advance, cash machine, cashpoint, cash disbursement, withdrawal cash,
@@ -13,11 +15,10 @@ const hasWithdrawalKeyword = createMatcher(
 );
 
 /** Each phrase above contains one of these, so most descriptions are ruled out without being normalised. */
-const WITHDRAWAL_STEMS =
-  `atm|abm|cash|lnk|barg|bara|barb|geldaut|gaa|ga nr|omat|retr|ret dab|cajero|efectivo|reinteg|extracc|saque|caixa el|banco24|banco 24|levant|prel|sportello|банкомат|наличн|сняти|готівк`.split(
-    '|',
-  );
-const WITHDRAWAL_STEM_PATTERN = new RegExp(WITHDRAWAL_STEMS.join('|'));
+const WITHDRAWAL_STEMS = splitPhrases(
+  `atm, abm, cash, lnk, barg, bara, barb, gaa, ga nr, omat, retr, ret dab, cajero, efectivo, reinteg, extracc, saque,
+  caixa el, banco24, banco 24, levant, prel, банкомат, наличн, сняти, готівк`,
+);
 
 /** A fee for a withdrawal is spending, and ATM is also the transit operator of Milan and of Barcelona. */
 const hasExclusionKeyword = createMatcher(
@@ -29,9 +30,8 @@ const isWithdrawalType = createMatcher(
   `^cash$, ^cpt$, ^c l$, ^bargeld$, ^espèces$, ^efectivo$, ^dinheiro$, ^contanti$, ^наличные$, ^готівка$`,
 );
 
-export function describesCashWithdrawal(description: string): boolean {
-  if (!WITHDRAWAL_STEM_PATTERN.test(description.toLowerCase())) return false;
-  const keywordText = toKeywordText(description);
+function describesCashWithdrawal(text: string): boolean {
+  const keywordText = toKeywordText(text);
   return hasWithdrawalKeyword(keywordText) && !hasExclusionKeyword(keywordText);
 }
 
@@ -42,4 +42,39 @@ export function isCashWithdrawalType(type: string): boolean {
 
 export function describesWithdrawalFee(description: string): boolean {
   return hasExclusionKeyword(toKeywordText(description));
+}
+
+/** Returns the rows whose description contains a stem. One native search per stem beats a pattern per row. */
+function findRowsWithStem(rows: readonly ParsedRow[]): ParsedRow[] {
+  // "İ" is the only letter whose lower case is longer, which would shift the offsets.
+  const text = rows
+    .map((row) => row.description)
+    .join('\n')
+    .replaceAll('İ', 'I')
+    .toLowerCase();
+  const offsets: number[] = [];
+  for (const stem of WITHDRAWAL_STEMS) {
+    for (let offset = text.indexOf(stem); offset >= 0; offset = text.indexOf(stem, offset + 1))
+      offsets.push(offset);
+  }
+
+  const matchingRows = new Set<ParsedRow>();
+  let rowIndex = -1;
+  let rowEndOffset = 0;
+  for (const offset of offsets.sort((left, right) => left - right)) {
+    while (rowEndOffset <= offset) rowEndOffset += rows[++rowIndex]!.description.length + 1;
+    matchingRows.add(rows[rowIndex]!);
+  }
+  return [...matchingRows];
+}
+
+/** Returns a function that sets `isCashWithdrawal` on the spending rows whose description says so. */
+export function createCashWithdrawalMarker(): (rows: readonly ParsedRow[]) => void {
+  const isWithdrawal = memoize(describesCashWithdrawal);
+  return (rows) => {
+    for (const row of findRowsWithStem(rows)) {
+      // Without their reference numbers, descriptions repeat.
+      if (row.amount < 0) row.isCashWithdrawal ||= isWithdrawal(row.description.replace(/\d{3,}/g, ' 0 '));
+    }
+  };
 }

@@ -10,5 +10,7 @@ export function cleanCell(cell: string | undefined): string {
 }
 
 export function collapseWhitespace(text: string): string {
-  return text.includes('  ') || text.includes('\n') || text.includes('\t') ? text.replace(/\s+/g, ' ') : text;
+  const isIrregular =
+    text.includes('  ') || text.includes('\n') || text.includes('\t') || text.includes('\u00a0');
+  return isIrregular ? text.replace(/\s+/g, ' ') : text;
 }

@@ -12,7 +12,12 @@ import { memoize } from '../memoize';
 import { cleanCell } from './cellText';
 import { classifyDirection } from './rowKeywords';
 
+// Fast paths for the two usual forms, "-12.50" and "-$1,234.50". Any other form takes the general parser.
 const PLAIN_AMOUNT_PATTERNS = { '.': /^-?\d{1,12}(?:\.\d\d?)?$/, ',': /^-?\d{1,12}(?:,\d\d?)?$/ };
+const AFFIXED_AMOUNT_PATTERNS = {
+  '.': /^([^\d.,]*)(\d{1,12}|[1-9]\d{0,2}(?:[,\s]\d{3}){1,3})(?:\.(\d\d?))?(\D*)$/,
+  ',': /^([^\d.,]*)(\d{1,12}|[1-9]\d{0,2}(?:[.\s]\d{3}){1,3})(?:,(\d\d?))?(\D*)$/,
+};
 
 export interface Amount {
   /** In major units. */
@@ -54,23 +59,31 @@ export function createAmountReader(
   const signs = new Set(sampleParts.filter(({ digits }) => /[1-9]/.test(digits)).map(({ sign }) => sign));
   const defaultSign = signs.has(1) && !signs.has(-1) && signs.has(0) ? -1 : 1;
   const plainPattern = PLAIN_AMOUNT_PATTERNS[separator];
+  const affixedPattern = AFFIXED_AMOUNT_PATTERNS[separator];
+  const readAffixes = memoize(splitAmountText);
 
-  const readFormattedAmount = memoize((cell): Amount | null | false => {
+  function readAnyAmount(cell: string): Amount | null | undefined {
     const text = cleanCell(cell);
     if (text === '') return null;
     const parts = readAmountCell(text);
-    if (!parts) return false;
+    if (!parts) return undefined;
     const magnitude =
       normalizeDigits(parts.digits, separator) ?? normalizeDigits(parts.digits, otherSeparator);
     return { value: Number(magnitude) * (parts.sign || defaultSign), currencySymbol: parts.currencySymbol };
-  });
+  }
+
+  function readAffixedAmount(cell: string): Amount | null | undefined {
+    const match = affixedPattern.exec(cell);
+    const affixes = match && readAffixes(`${match[1]}1${match[4]}`);
+    if (!match || !affixes) return readAnyAmount(cell);
+    const integerPart = match[2]!.length > 3 ? match[2]!.replace(/\D/g, '') : match[2];
+    const magnitude = Number(`${integerPart}.${match[3] ?? ''}`);
+    return { value: magnitude * (affixes.sign || defaultSign), currencySymbol: affixes.currencySymbol };
+  }
 
   return (cell) => {
     if (!cell) return null;
-    if (defaultSign > 0 && plainPattern.test(cell)) {
-      return { value: Number(separator === '.' ? cell : cell.replace(',', '.')), currencySymbol: '' };
-    }
-    const amount = readFormattedAmount(cell);
-    return amount === false ? undefined : amount;
+    if (defaultSign < 0 || !plainPattern.test(cell)) return readAffixedAmount(cell);
+    return { value: Number(separator === '.' ? cell : cell.replace(',', '.')), currencySymbol: '' };
   };
 }

@@ -45,9 +45,10 @@ export function createMoneyReader(
   const unmarkedSign = sampleMarks.includes(-1) ? (sampleMarks.includes(1) ? 0 : 1) : -1;
   const readCurrency = memoize((cell) => resolveCurrency(cleanCell(cell), defaultCurrency));
   const getScale = memoize((currency) => 10 ** getCurrencyExponent(currency));
+  const defaultScale = getScale(defaultCurrency);
 
   function convertToMinorUnits(value: number, currency: string): number {
-    const scaledValue = value * getScale(currency);
+    const scaledValue = value * (currency === defaultCurrency ? defaultScale : getScale(currency));
     const minorUnits = Math.round(scaledValue);
     const isExact = Math.abs(scaledValue - minorUnits) < ROUNDING_TOLERANCE;
     // Adding 0 turns -0 into 0.
@@ -67,8 +68,8 @@ export function createMoneyReader(
 
   /** An amount whose sign is unusual for its column is a reversal. */
   function readColumnPair(cells: readonly string[]): Amount | CellError {
-    const debitAmount = readDebit(cells[debit]);
-    const creditAmount = readCredit(cells[credit]);
+    const debitAmount = debit < 0 ? null : readDebit(cells[debit]);
+    const creditAmount = credit < 0 ? null : readCredit(cells[credit]);
     if (debitAmount === undefined) return toAmountError(cells[debit]);
     if (creditAmount === undefined) return toAmountError(cells[credit]);
     if (debitAmount === null && creditAmount === null) return MISSING_AMOUNT;

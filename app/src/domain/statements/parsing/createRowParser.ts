@@ -11,7 +11,7 @@ import {
   type StatementLayout,
   type UnparseableRow,
 } from '../types';
-import { describesCashWithdrawal, describesWithdrawalFee, isCashWithdrawalType } from './cashWithdrawals';
+import { describesWithdrawalFee, isCashWithdrawalType } from './cashWithdrawals';
 import { cleanCell, collapseWhitespace } from './cellText';
 import { createDateReader } from './createDateReader';
 import { type CellError, createMoneyReader } from './createMoneyReader';
@@ -62,6 +62,7 @@ export function createRowParser(
   const readStatus = memoize((cell) => classifyStatus(toKeywordText(cell)) ?? 'posted');
   const readMcc = memoize(readMerchantCode);
   const isCashType = memoize(isCashWithdrawalType);
+  const hasCashMarks = mcc >= 0 || type >= 0 || category >= 0;
   const headerCellCount = columnNames.length || Infinity;
 
   function readDescription(cells: readonly string[], amount: number): string {
@@ -70,11 +71,14 @@ export function createRowParser(
       const payer = amount > 0 ? cleanCell(cells[partyColumns.payer]) : '';
       description = appendDescription('', payer || cells[partyColumns.payee]);
     }
-    for (const index of descriptionColumns) description = appendDescription(description, cells[index]);
+    // An iterator costs more than the loop's body on an engine without a JIT.
+    for (let index = 0; index < descriptionColumns.length; index++) {
+      description = appendDescription(description, cells[descriptionColumns[index]!]);
+    }
     return description || appendDescription('', cells[category]);
   }
 
-  function isCashWithdrawal(
+  function isMarkedAsCash(
     cells: readonly string[],
     description: string,
     merchantCode: string | null,
@@ -83,7 +87,7 @@ export function createRowParser(
       (merchantCode !== null && isCashWithdrawalMcc(merchantCode)) ||
       (type >= 0 && isCashType(cells[type] ?? '')) ||
       (category >= 0 && isCashType(cells[category] ?? ''));
-    return isMarkedByBank ? !describesWithdrawalFee(description) : describesCashWithdrawal(description);
+    return isMarkedByBank && !describesWithdrawalFee(description);
   }
 
   /** Finds an amount that an unquoted comma has split in two, which makes the row longer than its header. */
@@ -160,7 +164,8 @@ export function createRowParser(
         description,
         mcc: merchantCode,
         isPending: rowStatus === 'pending',
-        isCashWithdrawal: money.amount < 0 && isCashWithdrawal(cells, description, merchantCode),
+        isCashWithdrawal:
+          hasCashMarks && money.amount < 0 && isMarkedAsCash(cells, description, merchantCode),
       },
     };
   };

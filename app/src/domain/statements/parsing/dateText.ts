@@ -17,7 +17,7 @@ const NUMERIC_DATE_PATTERN =
   /^(?:([a-zа-яі-]+)\.?,? )?(\d{1,4})([./\- ]) ?(\d{1,2})\3 ?(\d{1,4})(?:\.|z|[+-]\d\d:\d\d| ?[гр]\.?|[ -]+\d\d?\.\d\d(?:\.\d\d)?)?(?:[ ,-]+(?:at|um|a|as|alle|в|о)?)?$/;
 const WORD_OR_NUMBER_PATTERN = /\d+|[a-zа-яєіґ]+/g;
 const FILLER_WORDS = new Set(
-  'de del of st nd rd th er o at um a as las alle г р года року в о feira uhr'.split(' '),
+  'de del of st nd rd th er o at um a as las alle ore г р года року в о feira uhr'.split(' '),
 );
 const WEEKDAY_PATTERN =
   /^(?:mo|tu|we|th|fr|sa|su|di|mi|do|so|lu|ma|me|je|ve|ju|vi|gi|se|te|qu|пн|вт|ср|чт|пт|сб|вс|нд)(?:[a-z]{0,2}|[a-z]*(?:day|tag|woch|di|che|es|do|ngo|ica|ato|nda|rca|ta)(?:-feira)?)$/;

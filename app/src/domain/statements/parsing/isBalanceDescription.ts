@@ -3,7 +3,7 @@ import { foldText } from '@tallyroll/common/text';
 import { createMatcher, splitPhrases, toKeywordText } from '../keywords';
 import { BALANCE_PHRASES } from './rowKeywords';
 
-const PREFIX_LENGTH = 3;
+const PREFIX_LENGTH = 5;
 const LEADING_MARKS = '|*=( -';
 
 const phrases = splitPhrases(BALANCE_PHRASES);

@@ -51,7 +51,7 @@ export const BALANCE_PHRASES = `opening balance, closing balance, beginning bala
   anfangsbestand, endbestand, kontostand, alter kontostand, neuer kontostand, alter saldo, neuer saldo, saldo$,
   s a l d o, saldo anterior, saldo inicial, saldo final*, saldo actual, saldo atual, saldo do dia, saldo dia,
   saldo total, saldo disponi*, saldo em, saldo al, saldo a, saldo iniziale, saldo contabile, saldo precedente,
-  saldo parcial, saldo bloq*, saldo per, saldovortrag, sdo, solde$, solde au, solde initial, solde final,
+  saldo parcial, saldo bloq*, saldo per, saldovortrag, sdo cta, sdo anterior, solde$, solde au, solde initial, solde final,
   solde précédent, solde créditeur, solde débiteur, ancien solde, nouveau solde, входящий остаток,
   исходящий остаток, остаток на, вхідний залишок, вихідний залишок, залишок на, итого, оборот*, разом$, всього`;
 
