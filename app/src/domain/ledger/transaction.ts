@@ -68,7 +68,10 @@ const transactionFieldsSchema = z.object({
   /** Units of the base currency per unit of `currency`. */
   fxRate: decimalSchema.optional(),
   fxDate: calendarDateSchema.optional(),
-  isRateManual: z.boolean().optional(),
+  /** A rate typed by the user: units of `baseCurrency` per unit of `currency`. */
+  manualRate: z
+    .object({ currency: currencyCodeSchema, baseCurrency: currencyCodeSchema, rate: decimalSchema })
+    .optional(),
   categoryId: z.string(),
   /** Present when the transaction does not count as spending. */
   excludeReason: z.enum(['transfer', 'cash', 'duplicate', 'manual']).optional(),

@@ -1,10 +1,4 @@
-import {
-  BOOKING_DELAY_DAYS,
-  classifyLink,
-  isLinkable,
-  type LinkKind,
-  toPurchaseRecord,
-} from './classifyLink';
+import { BOOKING_DELAYS, classifyLink, isLinkable, type LinkKind, toPurchaseRecord } from './classifyLink';
 import { getDayNumber, shiftDate } from '../calendar/calendarDates';
 import type { Account } from '../ledger/account';
 import { type Ledger, listTransactions } from '../ledger/ledger';
@@ -12,7 +6,7 @@ import { findOrigin, type Transaction } from '../ledger/transaction';
 import { isSimilarMerchant } from '../merchants/isSimilarMerchant';
 
 /** A linked transaction has the purchase date, so its bank date lies up to one more booking delay away. */
-const SEARCH_RADIUS_DAYS = 2 * BOOKING_DELAY_DAYS.max;
+const SEARCH_RADIUS_DAYS = 2 * Math.max(...BOOKING_DELAYS);
 /** Sources other than a statement record the purchase date itself, give or take a time zone. */
 const PURCHASE_DATE_TOLERANCE_DAYS = 1;
 
@@ -41,8 +35,7 @@ function haveCompatibleDates(left: Transaction, right: Transaction): boolean {
   const [booked, purchase] = findOrigin(left, 'statement') ? [left, right] : [right, left];
   const bankDate = findOrigin(booked, 'statement')?.date;
   if (!bankDate) return getDayDistance(left.date, right.date) <= PURCHASE_DATE_TOLERANCE_DAYS;
-  const delayDays = getDayNumber(bankDate) - getDayNumber(purchase.date);
-  return delayDays >= BOOKING_DELAY_DAYS.min && delayDays <= BOOKING_DELAY_DAYS.max;
+  return BOOKING_DELAYS.includes(getDayNumber(bankDate) - getDayNumber(purchase.date));
 }
 
 function findLinkAmong(

@@ -10,17 +10,6 @@ function sortBySource(parts: readonly Transaction[], order: TransactionSource[])
   return order.flatMap((source) => parts.filter(({ origins }) => origins[0].source === source));
 }
 
-function pickRate({ baseAmount, fxRate, fxDate, isRateManual }: Transaction) {
-  return { baseAmount, fxRate, fxDate, isRateManual };
-}
-
-/** Moves `transaction` to `date`. A rate that was loaded for another day is dropped, so it is loaded again. */
-export function changeDate(transaction: Transaction, date: string): Transaction {
-  const isRateValid = date === transaction.date || transaction.isRateManual || !transaction.fxRate;
-  if (isRateValid) return { ...transaction, date };
-  return { ...transaction, date, baseAmount: null, fxRate: undefined, fxDate: undefined };
-}
-
 function toLinkedPart({ origins, receipt, linkedParts, ...fields }: Transaction): LinkedPart {
   return fields;
 }
@@ -30,17 +19,21 @@ export function mergeParts(parts: readonly Transaction[]): Transaction {
   const [firstPart, ...otherParts] = parts as [Transaction, ...Transaction[]];
   if (otherParts.length === 0) return firstPart;
 
-  const paymentPart = sortBySource(parts, PAYMENT_SOURCE_ORDER)[0]!;
+  const paymentParts = sortBySource(parts, PAYMENT_SOURCE_ORDER);
+  const paymentPart = paymentParts[0]!;
   const purchaseParts = sortBySource(parts, PURCHASE_SOURCE_ORDER);
   const { merchant, date, receipt } = purchaseParts[0]!;
   const notes = new Set(purchaseParts.flatMap(({ note }) => note || []));
   const categorizedPart = purchaseParts.find(({ categoryId }) => categoryId !== OTHER_CATEGORY_ID);
   return {
-    ...changeDate(paymentPart, date),
+    ...paymentPart,
     id: firstPart.id,
     createdAt: firstPart.createdAt,
     merchant,
+    date,
     receipt,
+    manualRate: paymentParts.find(({ manualRate }) => manualRate?.currency === paymentPart.currency)
+      ?.manualRate,
     categoryId: categorizedPart?.categoryId ?? OTHER_CATEGORY_ID,
     note: [...notes].join('\n') || undefined,
     excludeReason: purchaseParts.find(({ excludeReason }) => excludeReason)?.excludeReason,
@@ -63,27 +56,25 @@ function pickEdits<Field extends keyof Transaction>(
  * part that supplied the field, and an edited category, note or exclusion goes to every part.
  */
 export function splitTransaction(transaction: Transaction): Transaction[] {
-  const { linkedParts, origins, receipt } = transaction;
+  const { linkedParts, origins } = transaction;
   if (!linkedParts) return [transaction];
 
+  const { merchant, date, receipt } = transaction;
+  const { accountId, amount, currency, manualRate, transferPair, pendingOrigin } = transaction;
   const parts = linkedParts.map((fields, index): Transaction => ({ ...fields, origins: [origins[index]!] }));
   const unedited = mergeParts(parts);
   const paymentPart = sortBySource(parts, PAYMENT_SOURCE_ORDER)[0];
   const purchasePart = sortBySource(parts, PURCHASE_SOURCE_ORDER)[0];
   const sharedEdits = pickEdits(transaction, unedited, ['categoryId', 'note', 'excludeReason']);
+  const isRateEdited = manualRate?.rate !== unedited.manualRate?.rate;
 
-  return parts.map((storedPart) => {
-    let part = { ...storedPart, ...sharedEdits };
-    if (storedPart === purchasePart) {
-      part = { ...changeDate(part, transaction.date), merchant: transaction.merchant, receipt };
-    }
-    if (storedPart === paymentPart) {
-      const { accountId, amount, currency, transferPair, pendingOrigin } = transaction;
-      const rate = pickRate(changeDate(transaction, part.date));
-      part = { ...part, ...rate, accountId, amount, currency, transferPair, pendingOrigin };
-    }
-    return part;
-  });
+  return parts.map((part) => ({
+    ...part,
+    ...sharedEdits,
+    ...(part === purchasePart && { merchant, date, receipt }),
+    ...(part === paymentPart && { accountId, amount, currency, transferPair, pendingOrigin }),
+    ...(isRateEdited && (part === paymentPart || part.currency === currency) && { manualRate }),
+  }));
 }
 
 /** Makes one transaction of two records of a purchase. It has the id of `saved`. */
