@@ -1,4 +1,5 @@
 import { createSampleTransactions } from './createSampleTransactions';
+import { DEFAULT_THRESHOLDS } from '../../app/src/domain/budget/budget';
 import { toCalendarDate } from '../../app/src/domain/calendar/calendarDates';
 import type { Account } from '../../app/src/domain/ledger/account';
 import { applyLedgerChange } from '../../app/src/domain/ledger/ledger';
@@ -30,5 +31,9 @@ export function createSampleState(today = toCalendarDate(new Date())) {
   return {
     ...createOnboardedState(),
     ledger: applyLedgerChange({}, { added: createSampleTransactions(today, 380) }),
+    budget: {
+      budgets: [{ month: '2024-01', limit: 110_000, currency: 'EUR', alertAt: DEFAULT_THRESHOLDS }],
+      lastAlert: null,
+    },
   } satisfies Partial<PersistedState>;
 }

@@ -1,14 +1,33 @@
-import { useTranslation } from 'react-i18next';
-
-import { TabHeader } from '../../components/ui/Header';
+import { BudgetBanner } from './BudgetBanner';
+import { CategoryCard } from './CategoryCard';
+import { FirstSteps } from './FirstSteps';
+import { HomeHeader } from './HomeHeader';
+import { RecentTransactions } from './RecentTransactions';
+import { UpcomingBills } from './UpcomingBills';
+import { PendingRatesBanner } from '../../components/PendingRatesBanner';
+import { PendingScansCard } from '../../components/PendingScansCard';
 import { Screen } from '../../components/ui/Screen';
-import { ListSkeleton } from '../../components/ui/Skeleton';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectLedgerMonths } from '../../store/reports/reportSelectors';
+import { selectCurrentMonth } from '../../store/runtime/runtimeSlice';
 
 export function HomeScreen() {
-  const { t } = useTranslation();
+  const month = useAppSelector(selectCurrentMonth);
+  const hasTransactions = useAppSelector((state) => selectLedgerMonths(state).length > 0);
   return (
-    <Screen header={<TabHeader title={t('common.tabs.Home')} />}>
-      <ListSkeleton />
+    <Screen header={<HomeHeader month={month} />}>
+      <BudgetBanner month={month} />
+      <PendingRatesBanner month={month} />
+      <PendingScansCard />
+      {hasTransactions ? (
+        <>
+          <CategoryCard month={month} />
+          <UpcomingBills />
+          <RecentTransactions />
+        </>
+      ) : (
+        <FirstSteps />
+      )}
     </Screen>
   );
 }
