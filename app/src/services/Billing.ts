@@ -8,6 +8,7 @@ export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
 export interface Billing {
   /** False on Android, where Premium is not sold. */
   readonly isSupported: boolean;
+  /** Resolves to the plans on sale, the most expensive first. */
   getPlans(): Promise<Plan[]>;
   purchase(planId: string): Promise<PurchaseOutcome>;
   /** Reloads the user's purchases. It may ask for a password, so call it only after a tap. */

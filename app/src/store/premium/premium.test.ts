@@ -65,7 +65,7 @@ describe('restore', () => {
   it('fails when the App Store is unavailable', async () => {
     const { store, billing } = await launch();
     billing.isAvailable = false;
-    expect(await store.dispatch(restorePurchases())).toBe('restoreFailed');
+    expect(await store.dispatch(restorePurchases())).toBe('unavailable');
   });
 });
 

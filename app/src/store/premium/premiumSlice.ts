@@ -30,9 +30,11 @@ export const premiumSlice = createSlice({
   selectors: {
     selectEntitlement: ({ entitlement }) => entitlement,
     selectIsPremium: ({ isActive }) => isActive,
+    selectHasPremiumExpired: ({ entitlement, isActive }) => entitlement !== null && !isActive,
     selectEntitlementToken: ({ entitlement, isActive }) => (isActive ? entitlement?.token : undefined),
   },
 });
 
 export const { entitlementChecked } = premiumSlice.actions;
-export const { selectEntitlement, selectIsPremium, selectEntitlementToken } = premiumSlice.selectors;
+export const { selectEntitlement, selectHasPremiumExpired, selectIsPremium, selectEntitlementToken } =
+  premiumSlice.selectors;

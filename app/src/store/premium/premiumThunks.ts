@@ -3,8 +3,9 @@ import type { PurchaseOutcome } from '../../services/Billing';
 import { selectIsOnboarded } from '../settings/settingsSlice';
 import type { AppThunk } from '../types';
 
-export type PurchaseResult = PurchaseOutcome | 'purchaseFailed';
-export type RestoreResult = 'restored' | 'nothingToRestore' | 'restoreCancelled' | 'restoreFailed';
+type PurchaseResult = PurchaseOutcome | 'purchaseFailed';
+type RestoreResult = 'restored' | 'nothingToRestore' | 'dismissed' | 'unavailable';
+export type BillingResult = PurchaseResult | RestoreResult;
 
 /** Reads the entitlement from the App Store. If that fails, the cached one holds until it expires. */
 export function refreshEntitlement(): AppThunk<Promise<void>> {
@@ -27,9 +28,21 @@ export function purchasePlan(planId: string): AppThunk<Promise<PurchaseResult>> 
 export function restorePurchases(): AppThunk<Promise<RestoreResult>> {
   return async (dispatch, getState, { billing }) => {
     const outcome = await billing.restore().catch(() => 'failed' as const);
-    if (outcome === 'failed') return 'restoreFailed';
-    if (outcome === 'cancelled') return 'restoreCancelled';
+    if (outcome === 'failed') return 'unavailable';
+    if (outcome === 'cancelled') return 'dismissed';
     await dispatch(refreshEntitlement());
     return selectIsPremium(getState()) ? 'restored' : 'nothingToRestore';
+  };
+}
+
+export function manageSubscription(): AppThunk<Promise<'dismissed' | 'unavailable'>> {
+  return async (dispatch, _getState, { billing }) => {
+    try {
+      await billing.manageSubscription();
+    } catch {
+      return 'unavailable';
+    }
+    await dispatch(refreshEntitlement());
+    return 'dismissed';
   };
 }
