@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { applyRememberedMapping, assignColumn, findMissingFields, toggleDescriptionColumn } from './mappings';
+import {
+  applyRememberedMapping,
+  assignColumn,
+  findMissingFields,
+  hasAmbiguousAmounts,
+  toggleDescriptionColumn,
+} from './mappings';
 import { parseCsv } from '../../../../test/statements/parseTestStatement';
 
 const detectFromRow = (row) => parseCsv(`Date,Description,Amount\n${row}`).layout;
@@ -64,5 +70,16 @@ describe('toggleDescriptionColumn', () => {
   it('keeps the other party first when one party is removed', () => {
     const mapping = { descriptionColumns: [3], partyColumns: { payee: 1, payer: 2 } };
     expect(toggleDescriptionColumn(mapping, 2)).toEqual({ descriptionColumns: [1, 3] });
+  });
+});
+
+describe('hasAmbiguousAmounts', () => {
+  it.each([
+    [true, ['-2.400', '-150']],
+    [false, ['-2.400', '-6,8']],
+    [false, ['-2400', '-150']],
+  ])('is %s for %j', (expected, amounts) => {
+    const { table, layout } = parseCsv(amounts.map((amount) => `14.03.2025;Shop;${amount}`).join('\n'));
+    expect(hasAmbiguousAmounts(table, layout)).toBe(expected);
   });
 });

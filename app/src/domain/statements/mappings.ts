@@ -1,3 +1,5 @@
+import { findDecimalSeparator, splitAmountText } from '@tallyroll/common/amountText';
+
 import { detectDateOrder } from './detection/detectDates';
 import { sampleRows } from './sampleRows';
 import type { ColumnRole, StatementLayout, StatementMapping, StatementTable } from './types';
@@ -81,4 +83,18 @@ export function detectColumnDateOrder(
 ) {
   const sampleCells = sampleRows(rows, firstDataRowIndex).map((cells) => cells[columnIndex] ?? '');
   return detectDateOrder(rows, firstDataRowIndex, [columnIndex], sampleCells);
+}
+
+/** True if an amount column has amounts such as "1.234" and none that shows its decimal separator. */
+export function hasAmbiguousAmounts(
+  { rows }: StatementTable,
+  { firstDataRowIndex, mapping }: StatementLayout,
+): boolean {
+  const sample = sampleRows(rows, firstDataRowIndex);
+  const { amount, debit, credit } = mapping.columns;
+  return [amount, debit, credit].some((columnIndex) => {
+    if (columnIndex === undefined) return false;
+    const digitTexts = sample.flatMap((cells) => splitAmountText(cells[columnIndex] ?? '')?.digits ?? []);
+    return digitTexts.some((digits) => /[.,]/.test(digits)) && !digitTexts.some(findDecimalSeparator);
+  });
 }

@@ -1,5 +1,7 @@
+import { ImportScreen } from './ImportScreen';
+
 export type ImportParamList = {
   Import: undefined;
 };
 
-export const importScreens = {};
+export const importScreens = { Import: ImportScreen };
