@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CategoryTile } from './CategoryTile';
-import { getReceiptSaving } from '../domain/ledger/spending';
+import { getReceiptSaving, getSpendingAmount } from '../domain/ledger/spending';
 import type { Transaction } from '../domain/ledger/transaction';
 import { useCategories } from '../hooks/useCategories';
 import type { ColorToken } from '../hooks/useColors';
@@ -22,15 +22,24 @@ interface TransactionRowProps {
   hasDate?: boolean;
   /** Replaces the source and account in the subtitle, for example with the item that matched a search. */
   detail?: string;
+  /** The spending of the items that a filter selected, in the base currency. It is shown above the whole amount. */
+  partialAmount?: number;
 }
 
-function useAmountNote(transaction: Transaction): { text: string; color: ColorToken } | undefined {
+function useAmountNote(
+  transaction: Transaction,
+  isPartial: boolean,
+): { text: string; color: ColorToken } | undefined {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const baseCurrency = useAppSelector(selectBaseCurrency);
   const { excludeReason, baseAmount, currency, receipt } = transaction;
   if (excludeReason) return { text: t(`common.excludeReasons.${excludeReason}`), color: 'textSecondary' };
   if (baseAmount === null) return { text: t('common.ratePending'), color: 'warningText' };
+  if (isPartial) {
+    const amount = formatMoney(Math.abs(transaction.amount), currency);
+    return { text: t('transactions.list.partOf', { amount }), color: 'textSecondary' };
+  }
   if (currency !== baseCurrency)
     return { text: formatMoney(baseAmount, baseCurrency), color: 'textSecondary' };
   const saving = receipt ? getReceiptSaving(receipt) : 0;
@@ -51,6 +60,7 @@ export const TransactionRow = memo(function TransactionRow({
   transaction,
   hasDate,
   detail,
+  partialAmount,
 }: TransactionRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -58,7 +68,9 @@ export const TransactionRow = memo(function TransactionRow({
   const getDayLabel = useDayLabel();
   const category = useCategories().getCategory(transaction.categoryId);
   const account = useAppSelector((state) => selectAccount(state, transaction.accountId));
-  const amountNote = useAmountNote(transaction);
+  const baseCurrency = useAppSelector(selectBaseCurrency);
+  const isPartial = partialAmount !== undefined && partialAmount !== getSpendingAmount(transaction);
+  const amountNote = useAmountNote(transaction, isPartial);
 
   const itemCount = transaction.receipt?.items.length;
   const source = t(`common.sources.${transaction.origins[0].source}`);
@@ -77,7 +89,9 @@ export const TransactionRow = memo(function TransactionRow({
       trailing={
         <View className="max-w-[55%] items-end">
           <Text variant="row" color={getAmountColor(transaction)} isNumeric>
-            {formatMoney(transaction.amount, transaction.currency, { hasPlusSign: true })}
+            {isPartial
+              ? formatMoney(-partialAmount, baseCurrency, { hasPlusSign: true })
+              : formatMoney(transaction.amount, transaction.currency, { hasPlusSign: true })}
           </Text>
           {amountNote && (
             <Text variant="caption" weight="medium" color={amountNote.color} isNumeric numberOfLines={1}>

@@ -1,6 +1,7 @@
 import type { LedgerChange } from '../../domain/ledger/ledger';
 import type { Transaction } from '../../domain/ledger/transaction';
 import { convertTransaction } from '../../domain/rates/convertTransaction';
+import { selectRateTable } from '../rates/ratesSlice';
 import { selectBaseCurrency } from '../settings/settingsSlice';
 import type { AppThunk } from '../types';
 import { ledgerChanged } from './ledgerReducer';
@@ -9,7 +10,8 @@ import { ledgerChanged } from './ledgerReducer';
 export function changeLedger(change: LedgerChange): AppThunk {
   return (dispatch, getState) => {
     const baseCurrency = selectBaseCurrency(getState());
-    const convert = (transaction: Transaction) => convertTransaction(transaction, baseCurrency);
+    const rateTable = selectRateTable(getState());
+    const convert = (transaction: Transaction) => convertTransaction(transaction, baseCurrency, rateTable);
     dispatch(
       ledgerChanged({ ...change, added: change.added?.map(convert), updated: change.updated?.map(convert) }),
     );

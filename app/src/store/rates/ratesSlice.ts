@@ -1,8 +1,21 @@
-import { createSlice } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const ratesStateSchema = z.object({});
+import { type RateTable, rateTableSchema } from '../../domain/rates/rateTable';
 
-const initialState: z.infer<typeof ratesStateSchema> = {};
+export const ratesStateSchema = rateTableSchema;
 
-export const ratesSlice = createSlice({ name: 'rates', initialState, reducers: {} });
+export const ratesSlice = createSlice({
+  name: 'rates',
+  initialState: {} as RateTable,
+  reducers: {
+    ratesReceived(rateTable, { payload }: PayloadAction<RateTable>) {
+      for (const [pair, rates] of Object.entries(payload)) Object.assign((rateTable[pair] ??= {}), rates);
+    },
+  },
+  selectors: {
+    selectRateTable: (rateTable) => rateTable,
+  },
+});
+
+export const { ratesReceived } = ratesSlice.actions;
+export const { selectRateTable } = ratesSlice.selectors;
