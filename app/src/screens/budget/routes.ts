@@ -1,5 +1,7 @@
+import { BudgetScreen } from './BudgetScreen';
+
 export type BudgetParamList = {
   Budget: undefined;
 };
 
-export const budgetScreens = {};
+export const budgetScreens = { Budget: BudgetScreen };

@@ -23,7 +23,7 @@ export function HomeScreen() {
       <BudgetBanner month={month} />
       <RatePendingBanner count={pendingCount} />
       <PendingScansCard />
-<PendingPaymentsCard />
+      <PendingPaymentsCard />
       {hasTransactions ? (
         <>
           <CategoryCard month={month} />

@@ -27,3 +27,11 @@ export function selectHasBudgetBanner(state: RootState): boolean {
   const isCurrent = alert?.month === selectCurrentMonth(state);
   return isCurrent && alert.hasBanner && selectReachedThreshold(state) !== undefined;
 }
+
+/** Returns the reached threshold if it is higher than every threshold that has alerted this month. */
+export function selectDueThreshold(state: RootState): number | undefined {
+  const percent = selectReachedThreshold(state);
+  const alert = selectLastBudgetAlert(state);
+  const alertedPercent = alert?.month === selectCurrentMonth(state) ? alert.percent : 0;
+  return percent !== undefined && percent > alertedPercent ? percent : undefined;
+}

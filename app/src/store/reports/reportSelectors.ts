@@ -5,11 +5,12 @@ import { listMonths } from '../../domain/ledger/ledger';
 import type { Transaction } from '../../domain/ledger/transaction';
 import { createCategoryReport } from '../../domain/reports/categoryReport';
 import { getMerchantReport } from '../../domain/reports/merchantReport';
+import { createMonthReport, getAverageSpending, getLastReportMonth } from '../../domain/reports/monthReport';
 import { getComparisonSummary, getMonthSummary, getMonthTotal } from '../../domain/reports/monthSummary';
 import { selectCategories } from '../categories/categoriesSlice';
 import { selectLedger } from '../ledger/ledgerReducer';
 import type { RootState } from '../rootReducer';
-import { selectToday } from '../runtime/runtimeSlice';
+import { selectCurrentMonth, selectToday } from '../runtime/runtimeSlice';
 
 const RECENT_TRANSACTION_COUNT = 5;
 
@@ -28,6 +29,14 @@ export const selectCategoryReport = createSelector(
 
 export const selectMerchantReport = (state: RootState, month: Month) =>
   getMerchantReport(selectLedger(state), month);
+
+/** The 12 months that are shown with `month`. Each month's total is cached. */
+export const selectMonthReport = createSelector(
+  [selectLedger, (state: RootState, month: Month) => getLastReportMonth(month, selectCurrentMonth(state))],
+  (ledger, lastMonth) => createMonthReport(ledger, lastMonth),
+);
+
+export const selectAverageSpending = createSelector([selectLedger, selectCurrentMonth], getAverageSpending);
 
 /** The months that hold transactions, newest first. */
 export const selectLedgerMonths = createSelector([selectLedger], listMonths);
