@@ -1,5 +1,4 @@
-import type { Reading } from './reading';
-import { T } from './tuning';
+import type { RecognizedCharacter } from './reading';
 
 /** The recogniser's output: `classCount` probabilities for each frame of 8 pixels. */
 export interface CharacterProbabilities {
@@ -7,8 +6,11 @@ export interface CharacterProbabilities {
   classCount: number;
 }
 
-/** The model was trained mostly on Chinese, which has no spaces, so it underrates them. */
-const MIN_SPACE_PROBABILITY = T('SP', 0.05);
+export interface DecodedCharacter extends RecognizedCharacter {
+  /** The highest probability of a space since the previous character. */
+  spaceProbability: number;
+}
+
 const LATIN_CHARACTER_PATTERN = /^[!-~£¥°×À-ü]$/;
 const ASCII_EQUIVALENTS: Record<string, string> = {
   '—': '-',
@@ -37,7 +39,9 @@ function groupLatinClasses(alphabet: string[]): [string, number[]][] {
 }
 
 /** Returns a greedy CTC decoder for `alphabet`, whose first class is the blank and last is the space. */
-export function createCharacterDecoder(alphabet: string[]): (output: CharacterProbabilities) => Reading {
+export function createCharacterDecoder(
+  alphabet: string[],
+): (output: CharacterProbabilities) => DecodedCharacter[] {
   const latinClasses = groupLatinClasses(alphabet);
 
   function findBestCharacter(frame: Float32Array): { text: string; confidence: number } {
@@ -52,7 +56,7 @@ export function createCharacterDecoder(alphabet: string[]): (output: CharacterPr
 
   return ({ probabilities, classCount }) => {
     const frameCount = probabilities.length / classCount;
-    const reading: Reading = [];
+    const reading: DecodedCharacter[] = [];
     let previousText = '';
     let spaceProbability = 0;
     for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
@@ -64,15 +68,9 @@ export function createCharacterDecoder(alphabet: string[]): (output: CharacterPr
         spaceProbability = Math.max(spaceProbability, frame.at(-1)!);
       } else if (text === previousText) {
         lastCharacter!.confidence = Math.max(lastCharacter!.confidence, confidence);
+        lastCharacter!.position += 0.5 / frameCount;
       } else {
-        if (lastCharacter && spaceProbability >= MIN_SPACE_PROBABILITY) {
-          reading.push({
-            text: ' ',
-            confidence: spaceProbability,
-            position: (lastCharacter.position + position) / 2,
-          });
-        }
-        reading.push({ text, confidence, position });
+        reading.push({ text, confidence, position, spaceProbability });
         spaceProbability = 0;
       }
       previousText = text;

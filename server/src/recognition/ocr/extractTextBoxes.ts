@@ -1,4 +1,11 @@
-import { measureBounds, rotatePoint, toRectangle, type Point, type TextBox } from './geometry';
+import {
+  getCenterLinePoint,
+  measureBounds,
+  rotatePoint,
+  toRectangle,
+  type Point,
+  type TextBox,
+} from './geometry';
 import { computeMean, computeSum } from './statistics';
 import { T } from './tuning';
 
@@ -17,6 +24,10 @@ const UNCLIP_RATIO = T('UN', 1.9);
 /** Below this ratio of length to thickness, a core's principal axis is not its text direction. */
 const MIN_DIRECTED_ELONGATION = 3;
 const MIN_CURVED_ELONGATION = 16;
+/** Limits for joining two boxes, relative to the smaller height. */
+const MAX_WORD_GAP = T('WG', 0.8);
+const MAX_WORD_OFFSET = 0.25;
+const MAX_WORD_HEIGHT_RATIO = 1.4;
 
 /** Returns the pixel indexes of each 4-connected region above PIXEL_THRESHOLD. */
 function findComponents({ probabilities, width }: ProbabilityMap): number[][] {
@@ -68,7 +79,8 @@ function fitTextBox(points: Point[]): TextBox {
   const alignedPoints = offsets.map((offset) => rotatePoint(offset, -angle));
   const { left, right } = measureBounds(alignedPoints, 0);
   const length = right - left + 1;
-  const thickness = points.length / length;
+  // Joined regions have empty columns between them, which must not count.
+  const thickness = points.length / new Set(alignedPoints.map(({ x }) => Math.round(x - left))).size;
   const curvature = length / thickness < MIN_CURVED_ELONGATION ? 0 : fitCurvature(alignedPoints);
   const centerY = computeMean(alignedPoints.map(({ x, y }) => y - curvature * x * x));
   const center = toRectangle({ left, right, top: centerY, bottom: centerY }, angle);
@@ -83,14 +95,41 @@ function fitTextBox(points: Point[]): TextBox {
   };
 }
 
+/** Returns true if `next` is the next word on the line of `previous`. */
+function isContinuation(previous: TextBox, next: TextBox): boolean {
+  const end = getCenterLinePoint(previous, previous.width / 2);
+  const start = getCenterLinePoint(next, -next.width / 2);
+  const height = Math.min(previous.height, next.height);
+  return (
+    Math.abs(start.x - end.x) < MAX_WORD_GAP * height &&
+    Math.abs(start.y - end.y) < MAX_WORD_OFFSET * height &&
+    Math.max(previous.height, next.height) < MAX_WORD_HEIGHT_RATIO * height
+  );
+}
+
+/** Fits one box to each run of adjacent regions. Separate boxes would overlap and read a character twice. */
+function joinWords(regions: Point[][]): TextBox[] {
+  const words = regions.map((points) => ({ points, box: fitTextBox(points) }));
+  const lines: (typeof words)[] = [];
+  for (const word of words.sort((left, right) => left.box.x - right.box.x)) {
+    const line = lines.find((candidate) => isContinuation(candidate.at(-1)!.box, word.box));
+    if (line) line.push(word);
+    else lines.push([word]);
+  }
+  return lines.map((line) =>
+    line.length > 1 ? fitTextBox(line.flatMap(({ points }) => points)) : line[0]!.box,
+  );
+}
+
 /** Returns a box for each text region of `map`, in the map's coordinates. */
 export function extractTextBoxes(map: ProbabilityMap): TextBox[] {
   const toPoint = (index: number) => ({
     x: (index % map.width) + 0.5,
     y: Math.floor(index / map.width) + 0.5,
   });
-  return findComponents(map)
+  const regions = findComponents(map)
     .filter((indexes) => indexes.length >= MIN_PIXEL_COUNT)
     .filter((indexes) => computeMean(indexes.map((index) => map.probabilities[index]!)) >= MIN_BOX_SCORE)
-    .map((indexes) => fitTextBox(indexes.map(toPoint)));
+    .map((indexes) => indexes.map(toPoint));
+  return joinWords(regions);
 }

@@ -27,6 +27,16 @@ export function toImagePoint(rectangle: RotatedRectangle, point: Point): Point {
   return { x: rectangle.x + offset.x, y: rectangle.y + offset.y };
 }
 
+/** Returns the point of the centre line of `box` at the distance `x` from its centre. */
+export function getCenterLinePoint(box: TextBox, x: number): Point {
+  return toImagePoint(box, { x, y: box.curvature * x * x });
+}
+
+export function containsPoint(rectangle: RotatedRectangle, point: Point): boolean {
+  const { x, y } = rotatePoint({ x: point.x - rectangle.x, y: point.y - rectangle.y }, -rectangle.angle);
+  return Math.abs(x) <= rectangle.width / 2 && Math.abs(y) <= rectangle.height / 2;
+}
+
 export function getCorners(rectangle: RotatedRectangle): Point[] {
   return [-0.5, 0.5].flatMap((factorX) =>
     [-0.5, 0.5].map((factorY) =>

@@ -1,57 +1,82 @@
-import type { TextRow } from '../textRow';
+import type { TextRow, TextSegment } from '../textRow';
 import { rotatePoint, type Point, type TextBox } from './geometry';
-import { getText, type Reading } from './reading';
+import { COLUMN_GAP, findMatches, getText, type Reading, type RecognizedBox } from './reading';
 import { computeMean } from './statistics';
 import { estimateLocalAngle, isLongBox } from './textDirection';
 
-export interface RecognizedBox {
-  box: TextBox;
+/** A box in the coordinates of the upright receipt. */
+interface PageBox extends TextBox {
   reading: Reading;
 }
 
-const STEP_COUNT = 6;
+const PROJECTION_STEP_COUNT = 6;
+/** Boxes share a row if their centres differ by less than this share of their height. */
+const MAX_ROW_OFFSET = 0.45;
+/** Matches the text between column gaps, without its outer spaces. */
+const SEGMENT_PATTERN = new RegExp(`\\S([^${COLUMN_GAP}]*\\S)?`, 'g');
 
+/** Follows the text direction from `start` to `targetX` and returns the y there, which undoes skew and curl. */
 function projectY(lines: TextBox[], start: Point, targetX: number): number {
-  const step = (targetX - start.x) / STEP_COUNT;
+  const step = (targetX - start.x) / PROJECTION_STEP_COUNT;
   let y = start.y;
-  for (let index = 0; index < STEP_COUNT; index++) {
+  for (let index = 0; index < PROJECTION_STEP_COUNT; index++) {
     y += step * Math.tan(estimateLocalAngle(lines, { x: start.x + step * (index + 0.5), y }));
   }
   return y;
 }
 
-export function groupRows(recognizedBoxes: RecognizedBox[], pageAngle: number): TextRow[] {
-  const boxes = recognizedBoxes.map(({ box, reading }) => ({
-    ...box,
-    ...rotatePoint(box, -pageAngle),
-    angle: box.angle - pageAngle,
-    reading,
+function isStacked(first: TextBox, second: TextBox): boolean {
+  const overlap = (first.width + second.width) / 2 - Math.abs(first.x - second.x);
+  return overlap > Math.min(first.height, second.height);
+}
+
+function getCenterY(row: TextBox[]): number {
+  return computeMean(row.map(({ y }) => y));
+}
+
+function belongsToRow(box: TextBox, row: TextBox[]): boolean {
+  const maxOffset = MAX_ROW_OFFSET * computeMean([box, ...row].map(({ height }) => height));
+  return Math.abs(getCenterY(row) - box.y) < maxOffset && !row.some((other) => isStacked(box, other));
+}
+
+function toSegments({ reading, x, width }: PageBox, originX: number): TextSegment[] {
+  const parts = findMatches(reading, SEGMENT_PATTERN);
+  const toPageX = (position: number) => x + (position - 0.5) * width - originX;
+  return parts.map((part, index) => ({
+    text: getText(part),
+    characterConfidences: part.map(({ confidence }) => Math.min(confidence, 1)),
+    left: toPageX(index === 0 ? 0 : part[0]!.position),
+    right: toPageX(index === parts.length - 1 ? 1 : part.at(-1)!.position),
   }));
+}
+
+/** Groups boxes into printed rows. `pageAngle` is the reading direction in the image. */
+export function groupRows(recognizedBoxes: RecognizedBox[], pageAngle: number): TextRow[] {
+  const boxes = recognizedBoxes
+    .filter(({ reading }) => getText(reading).trim() !== '')
+    .map(({ box, reading }) => ({
+      ...box,
+      ...rotatePoint(box, -pageAngle),
+      angle: box.angle - pageAngle,
+      reading,
+    }));
   const lines = boxes.filter(isLongBox);
   if (lines.length === 0) return [];
   const centerX = computeMean(lines.map(({ x }) => x));
-  const originX = Math.min(...boxes.map(({ x, width }) => x - width / 2));
-  const placed = boxes.map((box) => ({ ...box, y: projectY(lines, box, centerX) })).sort((a, b) => a.y - b.y);
-  const rows: (typeof placed)[] = [];
-  for (const box of placed) {
-    const row = rows.at(-1);
-    const fits =
-      row &&
-      Math.abs(computeMean(row.map(({ y }) => y)) - box.y) < 0.45 * Math.min(box.height, row[0]!.height) &&
-      row.every((other) => (other.width + box.width) / 2 - Math.abs(other.x - box.x) < box.height);
-    if (fits) row.push(box);
+  const flattenedBoxes = boxes.map((box) => ({ ...box, y: projectY(lines, box, centerX) }));
+
+  const rows: PageBox[][] = [];
+  for (const box of flattenedBoxes.sort((upper, lower) => upper.y - lower.y)) {
+    const lastRow = rows.at(-1);
+    if (lastRow && belongsToRow(box, lastRow)) lastRow.push(box);
     else rows.push([box]);
   }
+
+  const originX = Math.min(...boxes.map(({ x, width }) => x - width / 2));
+  const originY = flattenedBoxes[0]!.y - flattenedBoxes[0]!.height / 2;
   return rows.map((row) => ({
-    centerY: computeMean(row.map(({ y }) => y)) - placed[0]!.y,
+    segments: row.sort((left, right) => left.x - right.x).flatMap((box) => toSegments(box, originX)),
+    centerY: getCenterY(row) - originY,
     height: computeMean(row.map(({ height }) => height)),
-    segments: row
-      .sort((a, b) => a.x - b.x)
-      .map(({ reading, x, width }) => ({
-        text: getText(reading),
-        characterConfidences: reading.map(({ confidence }) => confidence),
-        left: x - width / 2 - originX,
-        right: x + width / 2 - originX,
-      })),
   }));
 }

@@ -1,6 +1,7 @@
 import { cropImage } from './cropImage';
 import { extractTextBoxes } from './extractTextBoxes';
 import {
+  containsPoint,
   flipBox,
   getCorners,
   measureBounds,
@@ -12,7 +13,7 @@ import {
 } from './geometry';
 import type { GrayImage } from './grayImage';
 import { CLASSIFIER_WIDTH, LINE_HEIGHT, type PaddleModels } from './paddleModels';
-import { clampValue, computeMean } from './statistics';
+import { clampValue, computeMean, computeSum } from './statistics';
 import { estimateLocalAngle, isLongBox, measurePageAngle, measureTextHeight } from './textDirection';
 import { T } from './tuning';
 
@@ -28,7 +29,10 @@ const COARSE_PIXEL_COUNT = T('CP', 300_000);
 const MAX_FINE_PIXEL_COUNT = T('FP', 1_500_000);
 /** The box height, in pixels of its input, at which the detector separates dense lines. */
 const FINE_TEXT_HEIGHT = T('FH', 26);
+const LOGO_AREA_WIDTH = T('LW', 190);
 const MIN_LINE_COUNT = 2;
+const MIN_LARGE_HEIGHT_RATIO = 1.4;
+const MIN_COVERED_FRACTION = 0.7;
 const MAX_ANGLE_DEVIATION = Math.PI / 7;
 const ORIENTATION_SAMPLE_COUNT = 12;
 
@@ -85,6 +89,37 @@ function alignBoxes(boxes: TextBox[], pageAngle: number): TextBox[] {
   return [...lines, ...shortBoxes.map((box) => ({ ...box, angle: estimateLocalAngle(lines, box) }))];
 }
 
+/** Adds the large `coarseBoxes`, such as a logo, that the fine pass missed or split into fragments. */
+function restoreLargeBoxes(fineBoxes: TextBox[], coarseBoxes: TextBox[]): TextBox[] {
+  const minHeight = MIN_LARGE_HEIGHT_RATIO * measureTextHeight(fineBoxes);
+  const largeBoxes = coarseBoxes.filter((box) => {
+    if (box.height < minHeight || box.width < 1.5 * box.height) return false;
+    const parts = fineBoxes.filter((fineBox) => containsPoint(box, fineBox) || containsPoint(fineBox, box));
+    return computeSum(parts.map(({ width }) => width)) < MIN_COVERED_FRACTION * box.width;
+  });
+  return [
+    ...largeBoxes,
+    ...fineBoxes.filter((fineBox) => !largeBoxes.some((box) => containsPoint(box, fineBox))),
+  ];
+}
+
+/** Detects text around the top of the receipt at a small scale, as a logo can be too large for both passes. */
+async function detectLogo(
+  models: PaddleModels,
+  image: GrayImage,
+  { boxes, pageAngle }: TextLayout,
+): Promise<TextBox[]> {
+  const { left, right, top } = measureBounds(boxes.filter(isLongBox).flatMap(getCorners), pageAngle);
+  const width = right - left;
+  const area = toRectangle({ left, right, top: top - 0.5 * width, bottom: top + 0.25 * width }, pageAngle);
+  const logoBoxes = await detectBoxes(models, image, area, LOGO_AREA_WIDTH / width);
+  return logoBoxes.filter(
+    (box) =>
+      isParallel(box, pageAngle) &&
+      !boxes.some((other) => containsPoint(box, other) && other.height < 0.5 * box.height),
+  );
+}
+
 async function isUpsideDown(models: PaddleModels, image: GrayImage, boxes: TextBox[]): Promise<boolean> {
   const samples = boxes
     .toSorted((left, right) => right.width - left.width)
@@ -120,7 +155,8 @@ export async function locateText(models: PaddleModels, image: GrayImage): Promis
     getScaleForPixelCount(textArea, COARSE_PIXEL_COUNT),
     getScaleForPixelCount(textArea, MAX_FINE_PIXEL_COUNT),
   );
-  const boxes = alignBoxes(await detectBoxes(models, image, textArea, scale), pageAngle);
+  const fineBoxes = await detectBoxes(models, image, textArea, scale);
+  const boxes = alignBoxes(restoreLargeBoxes(fineBoxes, coarseBoxes), pageAngle);
   if (process.env.DBG)
     console.log(
       'area',
@@ -130,7 +166,9 @@ export async function locateText(models: PaddleModels, image: GrayImage): Promis
       'n',
       boxes.length,
     );
-  return (await isUpsideDown(models, image, boxes))
+  if (boxes.length === 0) return { boxes, pageAngle };
+  const layout = (await isUpsideDown(models, image, boxes))
     ? { boxes: boxes.map(flipBox), pageAngle: pageAngle + Math.PI }
     : { boxes, pageAngle };
+  return { ...layout, boxes: restoreLargeBoxes(layout.boxes, await detectLogo(models, image, layout)) };
 }

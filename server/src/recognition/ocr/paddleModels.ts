@@ -4,6 +4,7 @@ import type { InferenceSession } from 'onnxruntime-node';
 
 import type { CharacterProbabilities } from './decodeCharacters';
 import type { ProbabilityMap } from './extractTextBoxes';
+import { fuseOperators } from './fuseOperators';
 import type { GrayImage } from './grayImage';
 
 /** The three PP-OCRv4 networks. */
@@ -37,7 +38,7 @@ export async function loadPaddleModels(threadCount: number): Promise<PaddleModel
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
 
   const createSession = async (fileName: string) =>
-    InferenceSession.create(await readFile(join(ASSET_DIRECTORY, fileName)), {
+    InferenceSession.create(fuseOperators(await readFile(join(ASSET_DIRECTORY, fileName))), {
       intraOpNumThreads: threadCount,
       // Input shapes differ on every run, so a memory plan is never reused.
       enableMemPattern: false,

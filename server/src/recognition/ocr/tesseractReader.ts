@@ -1,15 +1,51 @@
+import type { Language } from '@tallyroll/common/languages';
 import { dirname, join } from 'node:path';
-import { createWorker, OEM, PSM, type Word } from 'tesseract.js';
+import { createScheduler, createWorker, OEM, PSM, type Page, type Scheduler } from 'tesseract.js';
 
+import { cropImage } from './cropImage';
 import type { GrayImage } from './grayImage';
-import type { Reading } from './reading';
+import { measurePitch, type Reading, type RecognizedBox } from './reading';
+import { clampValue } from './statistics';
 
-export type TesseractLanguage = 'eng' | 'deu' | 'fra' | 'spa' | 'por' | 'ita' | 'ukr';
-
-/** Tesseract for one language, in a thread of its own. */
+/** Tesseract, which runs in threads of its own and so beside PP-OCR. */
 export interface TesseractReader {
-  readLine(line: GrayImage): Promise<Reading>;
+  /** Reads again a box of `image` that PP-OCR has read. */
+  readBox(image: GrayImage, recognizedBox: RecognizedBox, language: Language): Promise<Reading>;
   close(): Promise<void>;
+}
+
+/** Russian has no package. Each model takes 40 MB, and the French one covers Italian's usual accents. */
+const MODEL_BY_LANGUAGE = {
+  en: 'eng',
+  de: 'deu',
+  fr: 'fra',
+  it: 'fra',
+  es: 'spa',
+  pt: 'por',
+  uk: 'ukr',
+  ru: 'ukr',
+} satisfies Record<Language, string>;
+/** Tesseract reads every word of a Cyrillic receipt, which takes longer than PP-OCR, so that model has two threads. */
+const THREAD_COUNT_BY_MODEL = { eng: 1, deu: 1, fra: 1, spa: 1, por: 1, ukr: 2 };
+
+const LINE_HEIGHT = 36;
+const TARGET_PITCH = 16;
+const MAX_LINE_WIDTH = 2000;
+/** Tesseract needs more paper above and below a line than PP-OCR. */
+const HEIGHT_RATIO = 1.25;
+
+function cropLine(image: GrayImage, { box, reading }: RecognizedBox): GrayImage {
+  const height = box.height * HEIGHT_RATIO;
+  const naturalWidth = (box.width / height) * LINE_HEIGHT;
+  const pitch = measurePitch(reading);
+  const width =
+    pitch > 0 ? clampValue(TARGET_PITCH / pitch, 0.6 * naturalWidth, 1.5 * naturalWidth) : naturalWidth;
+  return cropImage(
+    image,
+    { ...box, height },
+    Math.round(clampValue(width, TARGET_PITCH, MAX_LINE_WIDTH)),
+    LINE_HEIGHT,
+  );
 }
 
 /** Encodes `image` as a portable graymap, the cheapest format that Tesseract reads. */
@@ -17,38 +53,62 @@ function encodeGraymap({ pixels, width, height }: GrayImage): Buffer {
   return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), pixels]);
 }
 
-function toReading(words: Word[], lineWidth: number): Reading {
-  return words.flatMap(({ symbols, bbox }, wordIndex) => [
-    ...(wordIndex > 0 ? [{ text: ' ', confidence: 1, position: bbox.x0 / lineWidth }] : []),
-    ...symbols.flatMap((symbol) =>
-      symbol.text.split('').map((text) => ({
-        text,
-        confidence: symbol.confidence / 100,
-        position: (symbol.bbox.x0 + symbol.bbox.x1) / 2 / lineWidth,
+function toReading({ blocks }: Page, lineWidth: number): Reading {
+  const lines = (blocks ?? [])
+    .flatMap(({ paragraphs }) => paragraphs)
+    .flatMap((paragraph) => paragraph.lines);
+  return lines
+    .flatMap(({ words }) => words)
+    .flatMap(({ symbols, bbox }, wordIndex) => [
+      ...(wordIndex > 0 ? [{ text: ' ', confidence: 100, bbox }] : []),
+      ...symbols,
+    ])
+    .flatMap(({ text, confidence, bbox }) =>
+      text.split('').map((codeUnit) => ({
+        text: codeUnit,
+        // Even a wrong character scores about 85 of 100. The cube spreads the scores as PP-OCR's are spread.
+        confidence: (confidence / 100) ** 3,
+        position: (bbox.x0 + bbox.x1) / 2 / lineWidth,
       })),
-    ),
-  ]);
+    );
 }
 
-export async function createTesseractReader(language: TesseractLanguage): Promise<TesseractReader> {
-  const packageDirectory = dirname(require.resolve(`@tesseract.js-data/${language}`));
-  const worker = await createWorker(language, OEM.LSTM_ONLY, {
-    // Without these two options, tesseract.js downloads the data and writes it to the working directory.
-    langPath: join(packageDirectory, '4.0.0_best_int'),
-    cacheMethod: 'none',
-  });
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.RAW_LINE, tessedit_do_invert: '0' });
+async function loadModel(model: string, threadCount: number): Promise<Scheduler> {
+  const scheduler = createScheduler();
+  for (let index = 0; index < threadCount; index++) {
+    const worker = await createWorker(model, OEM.LSTM_ONLY, {
+      // Without these two options, tesseract.js downloads the model and writes it to the working directory.
+      langPath: join(dirname(require.resolve(`@tesseract.js-data/${model}`)), '4.0.0_best_int'),
+      cacheMethod: 'none',
+    });
+    await worker.setParameters({ tessedit_pageseg_mode: PSM.RAW_LINE, tessedit_do_invert: '0' });
+    scheduler.addWorker(worker);
+  }
+  return scheduler;
+}
+
+export async function createTesseractReader(): Promise<TesseractReader> {
+  const schedulers = new Map(
+    await Promise.all(
+      Object.entries(THREAD_COUNT_BY_MODEL).map(
+        async ([model, threadCount]) => [model, await loadModel(model, threadCount)] as const,
+      ),
+    ),
+  );
   return {
-    async readLine(line) {
-      const { data } = await worker.recognize(encodeGraymap(line), {}, { text: false, blocks: true });
-      const lines = (data.blocks ?? []).flatMap(({ paragraphs }) => paragraphs).flatMap(({ lines }) => lines);
-      return toReading(
-        lines.flatMap(({ words }) => words),
-        line.width,
+    async readBox(image, recognizedBox, language) {
+      const line = cropLine(image, recognizedBox);
+      const scheduler = schedulers.get(MODEL_BY_LANGUAGE[language])!;
+      const { data } = await scheduler.addJob(
+        'recognize',
+        encodeGraymap(line),
+        {},
+        { text: false, blocks: true },
       );
+      return toReading(data, line.width);
     },
     async close() {
-      await worker.terminate();
+      await Promise.all([...schedulers.values()].map((scheduler) => scheduler.terminate()));
     },
   };
 }

@@ -1,0 +1,46 @@
+import { getText, UNREAD_INK, type Reading } from './reading';
+
+/** A global pattern that matches one character, and its replacement. An empty replacement deletes it. */
+type SpellingRule = [pattern: RegExp, replacement: string];
+
+/** Tells 0 from O and 1 from l by their neighbours, as many receipt fonts do not. */
+const GENERAL_RULES: SpellingRule[] = [
+  [new RegExp(UNREAD_INK, 'g'), ''],
+  [/×/g, 'x'],
+  [/(?<=\d\d)О/g, '0'],
+  // Tesseract reads the А of many receipt fonts as Д, which does not occur between these consonants.
+  [/(?<=[БВГДЖЗКМПСТФХЦЧШ])Д(?=[БГДЖЗКЛНПСТФХЦЧШ]|(?<=[КЧ]Д)(?!\p{L}))/gu, 'А'],
+  [
+    /(?<=\d[.,]?[OoОо]?)[OoОо](?=[OoОо]?\d)|(?<=\d[.,][\dOoОо]?)[OoОо](?![^\P{L}OoОо])|(?<!\p{L})[OoОо](?=[.,]\d\d)/gu,
+    '0',
+  ],
+  [/(?<=(?<!\d)[a-z]{2}0?)0(?=0?[a-z])/g, 'o'],
+  [
+    /(?<=(?<![\dA-Za-z])[A-Z]+0?)0(?=0?[A-Z]+(?![\dA-Z]))|(?<=(?<!\d)[A-Z]{4})0(?![\d.,])|(?<![\w.,])0(?=[A-Za-z]{3})/g,
+    'O',
+  ],
+  [/(?<=(?<!\d)[A-Za-z][a-z]1?)1(?=1?[a-z-]|1\b)|(?<=\d ?\/|\d )1(?=bs?\b)/g, 'l'],
+];
+
+/** Restores the letters of Russian that the Ukrainian model lacks or replaces with its own. */
+const RUSSIAN_RULES: SpellingRule[] = [
+  [/ь(?=ы)/giu, ''],
+  [/ь(?=[іїийх]|ми?(?!\p{L}))/giu, 'ы'],
+  [/(?<=ы)[іїи]/giu, ''],
+  [/(?<!\p{L})(є|з(?=лек|ко|кс|нер|ск|то))/giu, 'э'],
+  [/є/giu, 'е'],
+  [/(?<=\p{L})[ії]/giu, 'и'],
+];
+
+function applyRule(reading: Reading, [pattern, replacement]: SpellingRule): Reading {
+  const indexes = new Set([...getText(reading).matchAll(pattern)].map(({ index }) => index));
+  return reading.flatMap((character, index) => {
+    if (!indexes.has(index)) return character;
+    const text = /\p{Lu}/u.test(character.text) ? replacement.toUpperCase() : replacement;
+    return text ? { ...character, text } : [];
+  });
+}
+
+export function correctSpelling(reading: Reading, isRussian: boolean): Reading {
+  return [...GENERAL_RULES, ...(isRussian ? RUSSIAN_RULES : [])].reduce(applyRule, reading);
+}

@@ -1,0 +1,180 @@
+import { alignReadings, type CharacterPair } from './alignReadings';
+import {
+  computeMeanConfidence,
+  findMatches,
+  getText,
+  isLetter,
+  isSpace,
+  UNREAD_INK,
+  type Reading,
+  type RecognizedCharacter,
+} from './reading';
+
+/** The Cyrillic letter that has the same shape as a Latin one. */
+const HOMOGLYPHS: Record<string, string> = {
+  A: 'А',
+  B: 'В',
+  C: 'С',
+  E: 'Е',
+  H: 'Н',
+  K: 'К',
+  M: 'М',
+  O: 'О',
+  P: 'Р',
+  T: 'Т',
+  X: 'Х',
+  Y: 'У',
+  a: 'а',
+  c: 'с',
+  e: 'е',
+  k: 'к',
+  o: 'о',
+  p: 'р',
+  x: 'х',
+  y: 'у',
+};
+/** The Cyrillic letters that PP-OCR reads as a character, by that character in lower case. */
+const CONFUSIONS: Record<string, string> = {
+  a: 'адляй',
+  b: 'вбьы',
+  c: 'сє',
+  e: 'еєб',
+  f: 'гф',
+  h: 'ни',
+  i: 'ії',
+  j: 'л',
+  k: 'кж',
+  l: 'лі',
+  m: 'мишт',
+  n: 'плий',
+  o: 'оюф',
+  p: 'р',
+  r: 'гя',
+  t: 'тг',
+  u: 'ицшчй',
+  w: 'шщиж',
+  x: 'хж',
+  y: 'уч',
+  0: 'ою',
+  1: 'і',
+  3: 'з',
+  4: 'чд',
+  6: 'б',
+};
+const NUMBER_PATTERN = /[-=*]?\d+([.,:/-] ?\d+)+|\d{3,}/g;
+/** Matches a Latin letter that resembles no Cyrillic one. */
+const LATIN_ONLY_PATTERN = /[DFGLQRSVZdfghqstvwz]/;
+/** Matches a Latin letter that PP-OCR also prints for a Cyrillic one, but with less confidence. */
+const MOSTLY_LATIN_PATTERN = /[JNUWjlmnru]/;
+const HIGH_PADDLE_CONFIDENCE = 0.9;
+const MEDIUM_PADDLE_CONFIDENCE = 0.7;
+const HIGH_TESSERACT_CONFIDENCE = 0.92;
+const MEDIUM_TESSERACT_CONFIDENCE = 0.7;
+
+function isEquivalent(paddleText: string, tesseractText: string): boolean {
+  if (paddleText === UNREAD_INK) return /\p{L}/u.test(tesseractText);
+  return (
+    paddleText === tesseractText ||
+    (CONFUSIONS[paddleText.toLowerCase()]?.includes(tesseractText.toLowerCase()) ?? false)
+  );
+}
+
+/** Settles a space that only one engine read: Tesseract is right beside letters, and PP-OCR elsewhere. */
+function isFalseSpace(pairs: CharacterPair[], index: number): boolean {
+  const { paddle, tesseract } = pairs[index]!;
+  if ((paddle && tesseract) || (paddle ?? tesseract)!.text !== ' ') return false;
+  const neighbors = [pairs[index - 1], pairs[index + 1]];
+  const letterCount = neighbors.filter((pair) => pair?.tesseract && isLetter(pair.tesseract)).length;
+  if (paddle) return letterCount === 2;
+  return (
+    letterCount === 0 || neighbors.some((pair) => !pair?.tesseract || (pair.paddle && isSpace(pair.paddle)))
+  );
+}
+
+function splitWords(pairs: CharacterPair[]): CharacterPair[][] {
+  const words: CharacterPair[][] = [[]];
+  for (const pair of pairs) {
+    if (isSpace((pair.paddle ?? pair.tesseract)!)) words.push([pair], []);
+    else words.at(-1)!.push(pair);
+  }
+  return words;
+}
+
+/** Returns true for a number, a space or a Latin word such as a brand, all of which PP-OCR reads better. */
+function isPaddleWord(word: Reading): boolean {
+  if (word.length === 0 || getText(word).includes(UNREAD_INK)) return false;
+  const letters = word.filter(isLetter);
+  if (letters.length === 0) return word.every(({ confidence }) => confidence >= 0.5);
+  const sureText = getText(letters.filter(({ confidence }) => confidence >= HIGH_PADDLE_CONFIDENCE));
+  if (LATIN_ONLY_PATTERN.test(sureText)) return computeMeanConfidence(letters) >= 0.88;
+  return letters.length >= 3 && MOSTLY_LATIN_PATTERN.test(sureText) && computeMeanConfidence(letters) >= 0.96;
+}
+
+/** Returns PP-OCR's character as Cyrillic text would have it, if it is sure enough to stand alone. */
+function toCyrillic(paddle: RecognizedCharacter): RecognizedCharacter | undefined {
+  if (paddle.confidence < MEDIUM_PADDLE_CONFIDENCE) return undefined;
+  const text = isLetter(paddle) ? HOMOGLYPHS[paddle.text] : paddle.text;
+  return text ? { ...paddle, text } : undefined;
+}
+
+function chooseBetween(paddle: RecognizedCharacter, tesseract: RecognizedCharacter): RecognizedCharacter {
+  const candidate = toCyrillic(paddle);
+  if (!isLetter(tesseract))
+    return candidate ?? (isLetter(paddle) || paddle.text === UNREAD_INK ? tesseract : paddle);
+  if (!candidate || paddle.confidence < HIGH_PADDLE_CONFIDENCE) return tesseract;
+  if (candidate.text.toLowerCase() === tesseract.text.toLowerCase())
+    return { ...tesseract, confidence: paddle.confidence };
+
+  if (!isLetter(paddle)) return isEquivalent(paddle.text, tesseract.text) ? tesseract : candidate;
+  const isPlausible =
+    isEquivalent(paddle.text, tesseract.text) && tesseract.confidence >= MEDIUM_TESSERACT_CONFIDENCE;
+  return isPlausible || tesseract.confidence >= HIGH_TESSERACT_CONFIDENCE ? tesseract : candidate;
+}
+
+/** Tesseract invents punctuation at the ends of a line, and reads one letter twice, often in two cases ("кК"). */
+function isSpurious(word: CharacterPair[], index: number): boolean {
+  const character = word[index]!.tesseract!;
+  const isDuplicate = [word[index - 1], word[index + 1]].some((pair) => {
+    const text = pair?.paddle && pair.tesseract?.text;
+    if (text === character.text) return character.confidence < HIGH_TESSERACT_CONFIDENCE;
+    return text?.toLowerCase() === character.text.toLowerCase();
+  });
+  return !isLetter(character) || isDuplicate || character.confidence < MEDIUM_TESSERACT_CONFIDENCE;
+}
+
+/** Most Cyrillic letters have one shape in both cases, so a word takes the case of its majority. */
+function normalizeCase(word: Reading): Reading {
+  const text = getText(word);
+  const isUpperCase =
+    (text.match(/\p{Lu}/gu)?.length ?? 0) > Math.max(1, (text.match(/\p{Ll}/gu)?.length ?? 0) - 1);
+  return word.map((character, index) => {
+    const previous = word[index - 1];
+    if (!isUpperCase && !(previous && isLetter(previous))) return character;
+    return { ...character, text: isUpperCase ? character.text.toUpperCase() : character.text.toLowerCase() };
+  });
+}
+
+/** Returns Tesseract's reading of a Cyrillic line with PP-OCR's numbers, punctuation and Latin words. */
+export function mergeCyrillic(paddleLine: Reading, tesseractLine: Reading): Reading {
+  const numberCharacters = new Set(findMatches(paddleLine, NUMBER_PATTERN).flat());
+  // Tesseract's Ukrainian model has no ы, which PP-OCR reads as two strokes.
+  const yeruStrokes = findMatches(paddleLine, /b[lI]/g);
+  const firstYeruStrokes = new Set(yeruStrokes.map(([stroke]) => stroke));
+  const secondYeruStrokes = new Set(yeruStrokes.map(([, stroke]) => stroke));
+
+  function chooseCharacter({ paddle, tesseract }: CharacterPair, index: number, word: CharacterPair[]) {
+    if (!paddle) return isSpurious(word, index) ? undefined : tesseract;
+    if (numberCharacters.has(paddle)) return paddle;
+    if (firstYeruStrokes.has(paddle)) return { ...paddle, text: 'ы' };
+    if (secondYeruStrokes.has(paddle)) return undefined;
+    return tesseract ? chooseBetween(paddle, tesseract) : toCyrillic(paddle);
+  }
+
+  const pairs = alignReadings(paddleLine, tesseractLine, isEquivalent);
+  return splitWords(pairs.filter((_, index) => !isFalseSpace(pairs, index))).flatMap((word) => {
+    const paddleWord = word.flatMap(({ paddle }) => paddle ?? []);
+    if (isPaddleWord(paddleWord)) return paddleWord;
+    if (word.length === 1 && word[0]!.tesseract?.text === ' ') return [word[0]!.tesseract];
+    return normalizeCase(word.flatMap((pair, index) => chooseCharacter(pair, index, word) ?? []));
+  });
+}
