@@ -125,6 +125,14 @@ export function findPeriodParts(lexemes: Lexeme[]): PeriodPart[] {
 
   // Units take their modifiers first: "март прошлого года" is March of last year, not last March.
   lexemes.forEach((lexeme, index) => {
+    // "Os dias 5 e 12" names its days, so the plural is not vague.
+    if (
+      lexeme.unit === 'day' &&
+      hasRole(lexeme, 'plural') &&
+      isNumeral(lexemes[index + 1]) &&
+      !isNumeral(lexemes[index - 1])
+    )
+      return;
     if (lexeme.unit)
       addPart(index, true, (modifiers) => parseUnit(lexeme, modifiers, isFrequency(lexemes, index)));
   });

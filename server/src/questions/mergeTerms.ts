@@ -51,7 +51,7 @@ function convertNameWords(question: string, lexemes: Lexeme[]): Lexeme[] {
 function isOneWord(question: string, left: Lexeme, right: Lexeme): boolean {
   const joiner = question.slice(left.end, right.start);
   if (!JOINER_PATTERN.test(joiner) || /^[,;-]$/.test(left.text) || /^[,;]$/.test(right.text)) return false;
-  if (left.isTerm) return !hasRole(right, 'spendingNoun', 'purchaseNoun', 'visitVerb');
+  if (left.isTerm) return !hasRole(right, 'spendingNoun', 'purchaseNoun', 'occasionNoun', 'visitVerb');
   return right.isTerm && joiner !== '' && !APOSTROPHE_PATTERN.test(joiner);
 }
 

@@ -78,11 +78,11 @@ function namesCategory(lexemes: Lexeme[], index: number, hasMerchant: boolean): 
   return (isTopic || isPriced) && !isModified && isOnlyFilter;
 }
 
-/** Terms of one kind are alternatives, so each after the first needs an "and" or an "or". */
+/** Terms of one kind are alternatives, so each after the first needs an "and" or an "or", or is a brand beside another. */
 function isList(lexemes: Lexeme[], terms: Lexeme[]): boolean {
   return terms.slice(1).every((term, index) => {
     const gap = lexemes.slice(lexemes.indexOf(terms[index]!), lexemes.indexOf(term));
-    return term.isBrand || containsRole(gap, 'conjunction');
+    return (term.isBrand && gap.length === 1) || containsRole(gap, 'conjunction');
   });
 }
 

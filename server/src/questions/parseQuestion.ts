@@ -39,7 +39,7 @@ function isAboutSpending(
 ): boolean {
   const hasFilter = Object.values(filters).some((values) => values.length > 0);
   if (containsRole(lexemes, ...MONEY_ROLES, 'breakdown', 'categoryNoun')) return true;
-  if (filters.categories.includes('income')) return true;
+  if (filters.categories.includes('income') || (hasFilter && hasPeriod)) return true;
   const hasVisitVerb = lexemes.some((lexeme) => hasRole(lexeme, 'visitVerb') && !hasRole(lexeme, 'filler'));
   if (hasVisitVerb || containsRole(lexemes, ...AGGREGATE_ROLES)) return hasFilter || hasPeriod || isGrouped;
   // Keywords alone are a question too: "coffee yesterday".

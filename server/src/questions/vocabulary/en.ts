@@ -18,7 +18,8 @@ export const en: Vocabulary = {
       think, seem, tend, manage(|d), separate, different, individual, particular, period, time frame, like to,
       going, away, here, his, her, compute, exact, eaten up, eats, eat up, ate up, sort of, drink, drank,
       total up, group(|ed), sort(|ed), rank(|ed), per each, u, im, mine, such as, including, goes, running,
-      logged, recorded, of the day, coming, nowadays`,
+      logged, recorded, of the day, coming, nowadays, listen, um, hmm, right, say, idea, guess, interested,
+      out of (interest|curiosity), question, help, find out, figure out, remember`,
     article: 'the, a, an, my, our, some, your',
     conjunction: 'and, or, plus, as well as, and also',
     merchantPreposition: 'at, in, from, to, with, via, through',
@@ -33,7 +34,7 @@ export const en: Vocabulary = {
       black friday, payday, birthday, why, best, worst, median, delete, cancel, add, too much,
       in (dollars|euros|pounds|usd|eur|gbp), mid, early, late, hour*, withdr*, borrow*, len(d|t), transfer*,
       overspen*, return(|ed), cashback, (more|less) often, per person, ever since i, since i, coming up,
-      upcoming, goal(|s), invest*, worth buying, (mon|tues|wednes|thurs|fri|satur|sun)days`,
+      upcoming, goal(|s), invest*, worth buying, (mon|tues|wednes|thurs|fri|satur|sun)days, cheaper, dearer`,
 
     spendVerb: `spend, spent, spends, spen, blow, blew, blown, wast(e|ed|ing), drop(|ped|ping),
       burn(|ed|t|ing), (shell|fork)(|ed) (out|over), splash(|ed), splurg*,
@@ -53,7 +54,7 @@ export const en: Vocabulary = {
     occasionNoun: `meal(|s), dinner(|s), lunch(|es), breakfast(|s), ride(|s), trip(|s), fare(|s), deliveries,
       booking(|s), shopping`,
 
-    howMuch: 'how much, how many (dollars|euros|pounds|bucks)',
+    howMuch: 'how much, how many (dollars|euros|pounds|bucks), how expensive, how costly',
     sum: 'total(|s), sum, amount, altogether, overall, in all, combined, together, add(|s|ed) up, tally',
     count: 'how many, how often, how frequently, number of, count, times',
     average: 'average(|s), avg, mean, typical(|ly), usual(|ly), normally',
