@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+import { CAMERA_FEED_PATH } from './test/e2e/support/createCameraFeed';
+
 const PREVIEW_PORT = 4180;
 /** Names a preview that is already running, such as that of `npm run dev`, to skip the export. */
 const runningPreviewUrl = process.env.PREVIEW_URL;
@@ -20,6 +22,7 @@ const SCREENSHOT_VARIANTS = [
 ] as const;
 
 export default defineConfig({
+  globalSetup: './test/e2e/support/createCameraFeed.ts',
   fullyParallel: true,
   workers: '50%',
   timeout: 180_000,
@@ -34,7 +37,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--use-fake-device-for-media-stream'],
+      args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${CAMERA_FEED_PATH}`],
     },
   },
   webServer: runningPreviewUrl

@@ -13,6 +13,9 @@ export function createBrowserPhotoStore(): PhotoStore {
       const jpeg = await (await fetch(await encodePhoto(photo))).blob();
       await (await openCache()).put(`/${scanId}`, new Response(jpeg));
     },
+    async deleteSourceCopy({ uri }) {
+      URL.revokeObjectURL(uri);
+    },
     async readPhoto(scanId) {
       return (await findPhoto(scanId))?.arrayBuffer() ?? null;
     },

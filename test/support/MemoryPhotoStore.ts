@@ -2,9 +2,14 @@ import type { Photo, PhotoStore } from '../../app/src/services/PhotoStore';
 
 export class MemoryPhotoStore implements PhotoStore {
   readonly photos = new Map<string, Photo>();
+  readonly deletedSourceUris: string[] = [];
 
   async savePhoto(scanId: string, photo: Photo) {
     this.photos.set(scanId, photo);
+  }
+
+  async deleteSourceCopy({ uri }: Photo) {
+    this.deletedSourceUris.push(uri);
   }
 
   async readPhoto(scanId: string) {

@@ -6,8 +6,10 @@ export interface Photo {
 
 /** Receipt photos in the app's cache, by scan id. The system may purge one at any time. */
 export interface PhotoStore {
-  /** Stores `photo` as a resized JPEG without metadata, and deletes the camera's or picker's copy. */
+  /** Stores `photo` as a resized JPEG without metadata. */
   savePhoto(scanId: string, photo: Photo): Promise<void>;
+  /** Deletes the copy that the camera or the picker left in the cache, never an original in the gallery. */
+  deleteSourceCopy(photo: Photo): Promise<void>;
   /** Resolves to null when the photo is gone. */
   readPhoto(scanId: string): Promise<ArrayBuffer | null>;
   /** Resolves to null when the photo is gone. */

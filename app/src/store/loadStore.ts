@@ -51,6 +51,8 @@ export async function loadStore(services: Services): Promise<AppStore> {
   const context: StoreContext = {
     ...services,
     async flushStorage() {
+      // Actions that are dispatched later in the same tick belong to the same write.
+      await Promise.resolve();
       await persistor.flush();
       return writeQueue.flush();
     },

@@ -1,5 +1,6 @@
 import { startApplePayListeners } from './applePay/applePayListeners';
 import { startBudgetListeners } from './budget/budgetListeners';
+import { startMatchingListeners } from './matching/matchingListeners';
 import { startPremiumListeners } from './premium/premiumListeners';
 import { startRateListeners } from './rates/rateListeners';
 import { startRecurringListeners } from './recurring/recurringListeners';
@@ -11,6 +12,7 @@ import { startWidgetListeners } from './widget/widgetListeners';
 export function startListeners(startListening: StartListening): void {
   startApplePayListeners(startListening);
   startBudgetListeners(startListening);
+  startMatchingListeners(startListening);
   startPremiumListeners(startListening);
   startRateListeners(startListening);
   startRecurringListeners(startListening);

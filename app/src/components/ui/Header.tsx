@@ -38,13 +38,14 @@ export function TabHeader({ title, trailing, children }: HeaderProps) {
   );
 }
 
-/** The header of a stacked screen. `hasCloseButton` is for a task that the user finishes or abandons. */
-export function StackHeader({
-  title,
-  trailing,
-  children,
-  hasCloseButton,
-}: HeaderProps & { hasCloseButton?: boolean }) {
+interface StackHeaderProps extends HeaderProps {
+  /** For a task that the user finishes or abandons. */
+  hasCloseButton?: boolean;
+  /** Replaces going back one screen. */
+  onClose?(): void;
+}
+
+export function StackHeader({ title, trailing, children, hasCloseButton, onClose }: StackHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -53,7 +54,7 @@ export function StackHeader({
         <IconButton
           icon={hasCloseButton ? 'close' : 'chevron-back'}
           label={t(hasCloseButton ? 'common.close' : 'common.back')}
-          onPress={navigation.goBack}
+          onPress={onClose ?? navigation.goBack}
         />
         <Text
           role="heading"

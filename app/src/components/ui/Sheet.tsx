@@ -14,6 +14,8 @@ const SLIDE_DURATION_MS = 180;
 interface SheetProps {
   title?: string;
   onClose(): void;
+  /** Replaces the close button beside the title. */
+  headerAction?: ReactNode;
   footer?: ReactNode;
   /** Gives the sheet the full height and leaves scrolling to `children`, for a virtualised list. */
   isTall?: boolean;
@@ -24,7 +26,7 @@ interface SheetProps {
  * A bottom sheet, open for as long as it is rendered. On iOS only one can be open, unless the second is
  * rendered inside the first. The Modal itself does not animate, so one sheet can directly replace another.
  */
-export function Sheet({ title, onClose, footer, isTall, children }: SheetProps) {
+export function Sheet({ title, onClose, headerAction, footer, isTall, children }: SheetProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
@@ -47,11 +49,15 @@ export function Sheet({ title, onClose, footer, isTall, children }: SheetProps) 
             onAccessibilityEscape={onClose}
           >
             {title ? (
-              <View className="flex-row items-center gap-3 pb-2 pl-5 pr-3">
+              <View className="min-h-[52px] flex-row items-center gap-3 pb-2 pl-5 pr-3">
                 <Text role="heading" variant="section" numberOfLines={2} className="flex-1">
                   {title}
                 </Text>
-                <IconButton icon="close" variant="secondary" label={t('common.close')} onPress={onClose} />
+                {headerAction === undefined ? (
+                  <IconButton icon="close" variant="secondary" label={t('common.close')} onPress={onClose} />
+                ) : (
+                  headerAction
+                )}
               </View>
             ) : null}
             {isTall ? (

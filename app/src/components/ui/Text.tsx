@@ -46,7 +46,7 @@ export function Text({ variant, weight, color, isNumeric, style, ...props }: Tex
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[fontStyle, { lineHeight }, isNumeric && { fontVariant: ['tabular-nums'] }, style]}
+      style={[fontStyle, { lineHeight, minWidth: 0 }, isNumeric && { fontVariant: ['tabular-nums'] }, style]}
       {...props}
     />
   );

@@ -47,19 +47,25 @@ export function TextField({
 interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  /** Called after the form has taken the user's edit. */
+  onEdit?(): void;
 }
 
 /** A TextField bound to react-hook-form. The form's schema supplies translated error messages. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  onEdit,
   ...props
 }: FormTextFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField
       value={field.value}
-      onChangeText={field.onChange}
+      onChangeText={(text) => {
+        field.onChange(text);
+        onEdit?.();
+      }}
       onBlur={field.onBlur}
       error={fieldState.error?.message}
       {...props}

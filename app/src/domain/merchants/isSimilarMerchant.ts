@@ -22,7 +22,7 @@ const SPELLING_REPLACEMENTS: [RegExp, string][] = [
 
 const findChainCategory = createTermMatcher([chains]);
 
-function normalizeSpelling(token: string): string {
+export function normalizeSpelling(token: string): string {
   return SPELLING_REPLACEMENTS.reduce(
     (spelling, [pattern, replacement]) => spelling.replace(pattern, replacement),
     transliterate(token),

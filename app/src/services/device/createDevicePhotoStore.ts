@@ -16,13 +16,11 @@ export function createDevicePhotoStore(): PhotoStore {
 
   return {
     async savePhoto(scanId, photo) {
-      try {
-        directory.create({ idempotent: true });
-        await new File(await encodePhoto(photo)).move(getFile(scanId));
-      } finally {
-        // Only a copy in the app's own cache is deleted, never an original in the user's gallery.
-        if (photo.uri.startsWith(Paths.cache.uri)) deleteFile(new File(photo.uri));
-      }
+      directory.create({ idempotent: true });
+      await new File(await encodePhoto(photo)).move(getFile(scanId));
+    },
+    async deleteSourceCopy({ uri }) {
+      if (uri.startsWith(Paths.cache.uri)) deleteFile(new File(uri));
     },
     async readPhoto(scanId) {
       const file = getFile(scanId);
