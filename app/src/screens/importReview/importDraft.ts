@@ -1,7 +1,7 @@
 import type { NavigationProp } from '@react-navigation/native';
 
-import type { ParsedStatement, StatementLayout } from '../../domain/statements/types';
 import type { ImportReviewParamList } from './routes';
+import type { ParsedStatement, StatementLayout } from '../../domain/statements/types';
 
 /** A parsed file on its way from the mapping to the review. */
 export interface ImportDraft {

@@ -1,0 +1,63 @@
+import { suggestMerchantCategory } from '@tallyroll/common/categorization/suggestMerchantCategory';
+
+import type { ReviewContext } from './types';
+import { type Categorization, createCategorizer } from '../categorization/createCategorizer';
+import { type Category, INCOME_CATEGORY_ID } from '../ledger/category';
+import { cleanMerchantName } from '../merchants/cleanMerchantName';
+import { getMerchantKey } from '../merchants/getMerchantKey';
+import { memoize } from '../statements/memoize';
+
+/** References, card numbers, dates and times: what differs between two payments to one merchant. */
+const VARIABLE_NUMBER_PATTERN = /\d\d(?:\d\d|[./:]\d\d)[\d./:]*/g;
+const NUMBER_PLACEHOLDER = '0000';
+
+/** What a bank description says, whatever the amount of its row. */
+export interface Payee {
+  merchant: string;
+  merchantKey: string;
+  /** The description without its variable numbers, unless a rule needs them. */
+  text: string;
+  hasIncomeKeyword: boolean;
+  /** The category of a payment to the payee. */
+  categorization: Categorization;
+}
+
+export type PayeeReader = (description: string) => Payee;
+
+/** Returns a function that accepts a suggestion for a purchase, unless it is Income or a deleted category. */
+export function createSuggestionFilter(
+  categories: readonly Category[],
+): (categoryId: string | null) => Categorization {
+  const categorize = createCategorizer(
+    [],
+    [],
+    categories.filter(({ id }) => id !== INCOME_CATEGORY_ID),
+  );
+  return (categoryId) => categorize({ merchant: '' }, () => categoryId);
+}
+
+/** Most descriptions are unique only by their numbers, so each is analysed once without them. */
+export function createPayeeReader({ rules, categories, categorize }: ReviewContext): PayeeReader {
+  const filterSuggestion = createSuggestionFilter(categories);
+  const getKey = memoize(getMerchantKey);
+  const readText = memoize((text): Payee => {
+    const merchant = cleanMerchantName(text);
+    const keywordCategoryId = suggestMerchantCategory(text);
+    const hasIncomeKeyword = keywordCategoryId === INCOME_CATEGORY_ID;
+    const suggestedId = hasIncomeKeyword ? null : keywordCategoryId;
+    let categorization = categorize({ merchant, description: text }, () => suggestedId);
+    // A refund that the user moved to Income must not turn the merchant's purchases into income.
+    if (categorization.categoryId === INCOME_CATEGORY_ID && categorization.reason === 'correction') {
+      categorization = filterSuggestion(suggestedId);
+    }
+    return { merchant, merchantKey: getKey(merchant), text, hasIncomeKeyword, categorization };
+  });
+
+  const hasNumericRule = rules.some(({ matchField, pattern }) => matchField !== 'item' && /\d/.test(pattern));
+  if (hasNumericRule) return readText;
+  return (description) => {
+    const payee = readText(description.replace(VARIABLE_NUMBER_PATTERN, NUMBER_PLACEHOLDER));
+    // A description without a name is shown whole, so it needs its real numbers.
+    return payee.merchant.includes(NUMBER_PLACEHOLDER) ? readText(description) : payee;
+  };
+}
