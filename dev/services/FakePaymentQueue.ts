@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { formatISO } from 'date-fns';
 
-import type { QueuedPayment } from '../../app/src/domain/applePay/payment';
+import { type QueuedPayment, sortPayments } from '../../app/src/domain/applePay/payment';
 import type { KeyValueStore } from '../../app/src/services/KeyValueStore';
 import type { PaymentQueue } from '../../app/src/services/PaymentQueue';
 
@@ -21,7 +22,7 @@ export class FakePaymentQueue implements PaymentQueue {
       merchant: 'Harbour Coffee',
       amountText: '4,20 €',
       cardName: 'Visa Debit',
-      paidAt: new Date().toISOString(),
+      paidAt: formatISO(new Date()),
       ...fields,
     };
     await this.keyValueStore.setItem(PAYMENT_KEY_PREFIX + payment.id, JSON.stringify(payment));
@@ -30,9 +31,7 @@ export class FakePaymentQueue implements PaymentQueue {
 
   async listPayments() {
     const entries = await this.keyValueStore.multiGet(await this.listKeys());
-    return entries
-      .flatMap(([, json]) => (json ? [JSON.parse(json) as QueuedPayment] : []))
-      .sort((left, right) => left.paidAt.localeCompare(right.paidAt));
+    return sortPayments(entries.flatMap(([, json]) => (json ? [JSON.parse(json)] : [])));
   }
 
   async removePayments(paymentIds: readonly string[]) {

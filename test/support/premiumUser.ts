@@ -1,8 +1,8 @@
-import { PREMIUM_PRODUCT_IDS } from '@tallyroll/common/products';
-
 import type { Entitlement } from '../../app/src/domain/premium/entitlement';
 import { DEV_ENTITLEMENT_TOKEN } from '../../dev/server/devEntitlementToken';
 import { FAKE_PURCHASE_KEY, type FakeBilling } from '../../dev/services/FakeBilling';
+
+import { PREMIUM_PRODUCT_IDS } from '@tallyroll/common/products';
 
 export const PREMIUM_ENTITLEMENT: Entitlement = {
   token: DEV_ENTITLEMENT_TOKEN,

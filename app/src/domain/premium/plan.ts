@@ -1,8 +1,7 @@
 import { PREMIUM_PRODUCT_IDS } from '@tallyroll/common/products';
+import { monthsInYear } from 'date-fns/constants';
 
-const MONTHS_PER_YEAR = 12;
-
-export type PlanPeriod = keyof typeof PREMIUM_PRODUCT_IDS;
+type PlanPeriod = keyof typeof PREMIUM_PRODUCT_IDS;
 
 export interface TrialLength {
   unit: 'day' | 'month';
@@ -24,12 +23,12 @@ export function getPlanPeriod(planId: string): PlanPeriod {
   return planId === PREMIUM_PRODUCT_IDS.yearly ? 'yearly' : 'monthly';
 }
 
-export function findPlan(plans: readonly Plan[], period: PlanPeriod): Plan | undefined {
+function findPlan(plans: readonly Plan[], period: PlanPeriod): Plan | undefined {
   return plans.find(({ id }) => id === PREMIUM_PRODUCT_IDS[period]);
 }
 
 export function getPricePerMonth(yearlyPlan: Plan): number {
-  return Math.round(yearlyPlan.price / MONTHS_PER_YEAR);
+  return Math.round(yearlyPlan.price / monthsInYear);
 }
 
 /** Returns the yearly plan's saving over twelve monthly payments in whole percent, rounded down, or 0. */
@@ -37,6 +36,6 @@ export function getYearlySavingPercent(plans: readonly Plan[]): number {
   const monthlyPlan = findPlan(plans, 'monthly');
   const yearlyPlan = findPlan(plans, 'yearly');
   if (!monthlyPlan || !yearlyPlan) return 0;
-  const undiscountedPrice = monthlyPlan.price * MONTHS_PER_YEAR;
+  const undiscountedPrice = monthlyPlan.price * monthsInYear;
   return Math.max(Math.floor((100 * (undiscountedPrice - yearlyPlan.price)) / undiscountedPrice), 0);
 }

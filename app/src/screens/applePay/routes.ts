@@ -1,5 +1,7 @@
+import { ApplePayScreen } from './ApplePayScreen';
+
 export type ApplePayParamList = {
   ApplePay: undefined;
 };
 
-export const applePayScreens = {};
+export const applePayScreens = { ApplePay: ApplePayScreen };

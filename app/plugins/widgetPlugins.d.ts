@@ -1,0 +1,3 @@
+declare const widgetPlugins: [packageName: string, options: object][];
+
+export = widgetPlugins;
