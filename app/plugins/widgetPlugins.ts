@@ -1,4 +1,6 @@
-const { name, appName } = require('../src/widgets/widgetIdentity.json');
+import type { ExpoConfig } from 'expo/config';
+
+import { appName, name } from '../src/widgets/widgetIdentity.json';
 
 const DESCRIPTION = 'This month’s spending and what is left of your budget.';
 /** Android's shortest period. It bounds how long last month's total stays after midnight. */
@@ -12,7 +14,7 @@ const ANDROID_FONTS = [
 ];
 
 /** The entries for `plugins` in the app config. */
-module.exports = [
+const widgetPlugins: NonNullable<ExpoConfig['plugins']> = [
   [
     'expo-widgets',
     {
@@ -46,3 +48,5 @@ module.exports = [
     },
   ],
 ];
+
+export default widgetPlugins;
