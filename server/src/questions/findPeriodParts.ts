@@ -52,7 +52,8 @@ function parseUncountedUnit(unit: PeriodUnit, modifiers: Lexeme[]): PartValue {
   return containsRole(modifiers, 'current') ? createRelative(unit, 0) : { kind: 'unit', unit };
 }
 
-function parseUnit(head: Lexeme, modifiers: Lexeme[], followsPer: boolean): PartValue {
+function parseUnit(lexemes: Lexeme[], index: number, modifiers: Lexeme[]): PartValue {
+  const head = lexemes[index]!;
   const unit = head.unit!;
   const count = modifiers.find(({ number }) => number !== undefined)?.number;
   const ordinal = modifiers.find((modifier) => modifier.ordinal)?.ordinal;
@@ -63,9 +64,11 @@ function parseUnit(head: Lexeme, modifiers: Lexeme[], followsPer: boolean): Part
   if (count && unit === 'quarter' && !hasModifierRole) return parseNumberedUnit(unit, count);
   if (unit === 'fortnight' || unit === 'halfYear') return parseCompoundUnit(unit, modifiers);
   if (unit !== 'weekend' && unit !== 'quarter' && !hasModifierRole) {
-    if (followsPer) return { kind: 'frequency', unit };
+    if (isFrequency(lexemes, index)) return { kind: 'frequency', unit };
   }
   if (count === undefined) {
+    // "Os dias 5 e 12" names its days, so the plural is not vague.
+    if (modifiers.length === 0 && isNumeral(lexemes[index + 1])) return { kind: 'unit', unit };
     // Ukrainian and Russian have no singular for "weekend".
     const isVague = containsRole(unit === 'weekend' ? [head] : [head, ...modifiers], 'plural');
     return isVague ? UNSUPPORTED : parseUncountedUnit(unit, modifiers);
@@ -125,16 +128,7 @@ export function findPeriodParts(lexemes: Lexeme[]): PeriodPart[] {
 
   // Units take their modifiers first: "март прошлого года" is March of last year, not last March.
   lexemes.forEach((lexeme, index) => {
-    // "Os dias 5 e 12" names its days, so the plural is not vague.
-    if (
-      lexeme.unit === 'day' &&
-      hasRole(lexeme, 'plural') &&
-      isNumeral(lexemes[index + 1]) &&
-      !isNumeral(lexemes[index - 1])
-    )
-      return;
-    if (lexeme.unit)
-      addPart(index, true, (modifiers) => parseUnit(lexeme, modifiers, isFrequency(lexemes, index)));
+    if (lexeme.unit) addPart(index, true, (modifiers) => parseUnit(lexemes, index, modifiers));
   });
   lexemes.forEach(({ period, frequency, number, ordinal, roles }, index) => {
     const range = { firstIndex: index, lastIndex: index };

@@ -82,6 +82,8 @@ function namesCategory(lexemes: Lexeme[], index: number, hasMerchant: boolean): 
 function isList(lexemes: Lexeme[], terms: Lexeme[]): boolean {
   return terms.slice(1).every((term, index) => {
     const gap = lexemes.slice(lexemes.indexOf(terms[index]!), lexemes.indexOf(term));
+    // Italian "è più economico di" contains what reads as "e" without its accent.
+    if (containsRole(gap, 'max', 'min')) return false;
     return (term.isBrand && gap.length === 1) || containsRole(gap, 'conjunction');
   });
 }

@@ -2,6 +2,7 @@ import type { Lexicon, Meaning } from './createLexicon';
 import { countBrandWords } from './knownNames';
 import type { Lexeme } from './lexeme';
 import { detectDateOrder, parseLiteral } from './parseLiteral';
+import type { PhraseMatch } from './PhraseTrie';
 import type { Token } from './tokenizeQuestion';
 
 const MIN_COMPOUND_MODIFIER_LENGTH = 3;
@@ -32,6 +33,16 @@ function createLexeme(question: string, tokens: Token[], meanings: Meaning[] | u
   return lexeme;
 }
 
+/** True for "Uber", which differs from the German filler "über" only by an accent. */
+function isUnaccentedFiller(
+  question: string,
+  token: Token,
+  phrase: PhraseMatch<Meaning> | undefined,
+): boolean {
+  const isFiller = phrase?.wordCount === 1 && phrase.values.every(({ role }) => role === 'filler');
+  return isFiller && question.slice(token.start, token.end).toLowerCase() === token.word;
+}
+
 /** Groups the tokens of `question` into the longest phrases of one language. */
 export function scanLexemes(question: string, questionTokens: Token[], lexicon: Lexicon): Lexeme[] {
   const tokens = questionTokens.flatMap((token) => splitCompound(token, lexicon));
@@ -42,7 +53,9 @@ export function scanLexemes(question: string, questionTokens: Token[], lexicon: 
   for (let index = 0; index < tokens.length;) {
     const phrase = lexicon.phrases.findPhrase(words, index);
     const brandWordCount = countBrandWords(words, index);
-    const isBrand = brandWordCount > (phrase?.wordCount ?? 0);
+    const isBrand =
+      brandWordCount > (phrase?.wordCount ?? 0) ||
+      (brandWordCount > 0 && isUnaccentedFiller(question, tokens[index]!, phrase));
     const wordCount = isBrand ? brandWordCount : (phrase?.wordCount ?? 1);
     const meanings = isBrand ? undefined : (phrase?.values ?? parseLiteral(words[index]!, dateOrder));
     lexemes.push({ ...createLexeme(question, tokens.slice(index, index + wordCount), meanings), isBrand });
