@@ -69,7 +69,7 @@ export function createSampleState(today = toCalendarDate(new Date())) {
     ledger: applyLedgerChange({}, { added: transactions }),
     rates: { 'USD/EUR': Object.fromEntries(dollarRates) },
     budget: {
-      budgets: [{ month: '2024-01', limit: 110_000, currency: 'EUR', alertAt: DEFAULT_THRESHOLDS }],
+      budgets: [{ month: '2024-01', limit: 150_000, currency: 'EUR', alertAt: DEFAULT_THRESHOLDS }],
       lastAlert: null,
     },
   } satisfies Partial<PersistedState>;

@@ -4,7 +4,7 @@ import { createWidgetProps, type HexColor, type WidgetProps } from './widgetProp
 import { getFontFamily } from '../constants/fonts';
 import type { WidgetEntry } from '../services/HomeWidget';
 
-/** The library finds a font by the name of its file, which app/plugins/widgetPlugins.js copies. */
+/** The library finds a font by the name of its file, which app/plugins/widgetPlugins.ts copies. */
 const FONT_FILE_SUFFIXES = { medium: '500Medium', bold: '700Bold' };
 const BAR_HEIGHT = 8;
 

@@ -36,7 +36,9 @@ test('home, reports and the budget after a year', async ({ app, capture, page, t
     await page.getByRole('tab', { name: t(`reports.kinds.${kind}`) }).click();
     await capture(`reports-${kind}`);
   }
-  await app.getButton(t('budget.allowNotifications')).evaluate((button) => button.scrollIntoView());
+  await app
+    .getButton(t('budget.allowNotifications'))
+    .evaluate((button) => button.scrollIntoView({ block: 'nearest' }));
   await capture('reports-recurring');
   await app.pressButton('Netflix');
   await capture('reports-recurring-sheet');

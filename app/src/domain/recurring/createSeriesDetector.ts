@@ -1,17 +1,17 @@
 import { findSeries, groupCharges, omitSeries, type Series } from './findSeries';
 import { type Month, shiftMonth } from '../calendar/calendarDates';
-import { type Ledger, memoizeByMonth } from '../ledger/ledger';
+import { type Ledger, listMonths, memoizeByMonth } from '../ledger/ledger';
 import { isSpending } from '../ledger/spending';
 import type { Transaction } from '../ledger/transaction';
 import { getMerchantTokens } from '../merchants/getMerchantKey';
 import { BUSINESS_WORDS, PARTICLES } from '../merchants/merchantWords';
 
 export interface MerchantSeries extends Series {
-  /** The currency and the leading word of the merchant's name. */
+  /** The leading word of the merchant's name. */
   groupKey: string;
 }
 
-type ChargeGroups = ReadonlyMap<string, readonly Transaction[]>;
+type GroupsByMonth = ReadonlyMap<Month, ReadonlyMap<string, readonly Transaction[]>>;
 
 /** Three yearly charges and the two missed periods after which they lapse. */
 const HISTORY_MONTH_COUNT = 49;
@@ -27,14 +27,27 @@ function parseMerchant(merchant: string) {
 const isCharge = (transaction: Transaction) =>
   transaction.amount < 0 && transaction.merchant !== '' && isSpending(transaction);
 
-function areChargesEqual(left: readonly Transaction[] = [], right: readonly Transaction[] = []): boolean {
+function areChargesEqual(left: readonly Transaction[], right: readonly Transaction[] = []): boolean {
   return left.length === right.length && left.every((charge, index) => charge === right[index]);
 }
 
-function listChangedKeys(previous: ChargeGroups | undefined, next: ChargeGroups | undefined): string[] {
-  if (previous === next) return [];
-  const keys = [...(previous?.keys() ?? []), ...(next?.keys() ?? [])];
-  return keys.filter((key) => !areChargesEqual(previous?.get(key), next?.get(key)));
+/** Returns the whole history of each group whose charges differ between `previous` and `next`. */
+function collectChangedGroups(previous: GroupsByMonth, next: GroupsByMonth): Map<string, Transaction[]> {
+  const chargesByKey = new Map<string, Transaction[]>();
+  function addChangedKeys(from: GroupsByMonth, to: GroupsByMonth) {
+    for (const [month, groups] of from) {
+      const otherGroups = to.get(month);
+      if (groups === otherGroups) continue;
+      groups.forEach((charges, key) => {
+        if (!chargesByKey.has(key) && !areChargesEqual(charges, otherGroups?.get(key)))
+          chargesByKey.set(key, []);
+      });
+    }
+  }
+  addChangedKeys(previous, next);
+  addChangedKeys(next, previous);
+  next.forEach((groups) => groups.forEach((charges, key) => chargesByKey.get(key)?.push(...charges)));
+  return chargesByKey;
 }
 
 /**
@@ -44,25 +57,23 @@ function listChangedKeys(previous: ChargeGroups | undefined, next: ChargeGroups 
 export function createSeriesDetector(): (ledger: Ledger, currentMonth: Month) => MerchantSeries[] {
   const parsedMerchants = new Map<string, ReturnType<typeof parseMerchant>>();
   const seriesByGroupKey = new Map<string, MerchantSeries[]>();
-  let previousGroupsByMonth = new Map<Month, ChargeGroups>();
+  let previousGroupsByMonth: GroupsByMonth = new Map();
 
-  function getParsedMerchant({ merchant }: Transaction) {
-    const parsedMerchant = parsedMerchants.get(merchant);
-    return parsedMerchant ?? parsedMerchants.set(merchant, parseMerchant(merchant)).get(merchant)!;
+  function getParsedMerchant(merchant: string) {
+    return (
+      parsedMerchants.get(merchant) ?? parsedMerchants.set(merchant, parseMerchant(merchant)).get(merchant)!
+    );
   }
 
   const groupMonth = memoizeByMonth((transactions) =>
-    groupCharges(
-      transactions.filter(isCharge),
-      (charge) => charge.currency + getParsedMerchant(charge).leadingWord,
-    ),
+    groupCharges(transactions.filter(isCharge), ({ merchant }) => getParsedMerchant(merchant).leadingWord),
   );
 
   /** Unrelated merchants can share a leading word, so what the group leaves over is examined name by name. */
   function findGroupSeries(charges: readonly Transaction[]): Series[] {
     const groupSeries = findSeries(charges);
     if (charges.every(({ merchant }) => merchant === charges[0]!.merchant)) return groupSeries;
-    const chargesByName = groupCharges(charges, (charge) => getParsedMerchant(charge).fullName);
+    const chargesByName = groupCharges(charges, ({ merchant }) => getParsedMerchant(merchant).fullName);
     const otherNames = [...chargesByName.values()].filter(
       (nameCharges) => omitSeries(nameCharges, groupSeries).length === nameCharges.length,
     );
@@ -71,21 +82,12 @@ export function createSeriesDetector(): (ledger: Ledger, currentMonth: Month) =>
 
   return (ledger, currentMonth) => {
     const firstMonth = shiftMonth(currentMonth, -HISTORY_MONTH_COUNT);
-    const months = Object.keys(ledger).filter((month) => month >= firstMonth);
-    const groupsByMonth = new Map(
-      months
-        .sort()
-        .reverse()
-        .map((month) => [month, groupMonth(ledger[month]!)]),
-    );
-    const changedKeys = [...new Set([...months, ...previousGroupsByMonth.keys()])].flatMap((month) =>
-      listChangedKeys(previousGroupsByMonth.get(month), groupsByMonth.get(month)),
-    );
+    const months = listMonths(ledger).filter((month) => month >= firstMonth);
+    const groupsByMonth = new Map(months.map((month) => [month, groupMonth(ledger[month]!)]));
+    const changedGroups = collectChangedGroups(previousGroupsByMonth, groupsByMonth);
     previousGroupsByMonth = groupsByMonth;
 
-    const monthGroups = [...groupsByMonth.values()];
-    for (const groupKey of new Set(changedKeys)) {
-      const charges = monthGroups.flatMap((groups) => groups.get(groupKey) ?? []);
+    for (const [groupKey, charges] of changedGroups) {
       const groupSeries = findGroupSeries(charges).map((series) => ({ ...series, groupKey }));
       if (groupSeries.length > 0) seriesByGroupKey.set(groupKey, groupSeries);
       else seriesByGroupKey.delete(groupKey);

@@ -119,15 +119,24 @@ function continueSeries(series: Series, otherCharges: readonly Transaction[]): S
   return isContinued ? { ...series, charges: [...newerCharges, ...series.charges] } : series;
 }
 
-/** True when `series` is an earlier part of a longer or later one, at the price or within the limit of that time. */
+/** True when `laterSeries` continues the schedule of `series`, as it does three charges after a price change. */
 function isSuperseded(series: Series, laterSeries: Series): boolean {
   const gapDays = getGapDays(laterSeries.charges.at(-1)!, series.charges[0]!);
   return laterSeries.period === series.period && isPeriodGap(gapDays, series.period);
 }
 
-/** Finds the series among the `charges` of one merchant in one currency. */
-export function findSeries(charges: readonly Transaction[]): Series[] {
-  if (charges.length < MIN_CHARGE_COUNT || isNearDaily(charges)) return [];
+/** Rejects most occasional merchants before the search, which is slower. */
+function hasSimilarAmounts(charges: readonly Transaction[]): boolean {
+  const amounts = Float64Array.from(charges, ({ amount }) => amount).sort();
+  return amounts.some(
+    (amount, index) =>
+      isSimilarAmount(amounts[index - 1] ?? NaN, amount) &&
+      isSimilarAmount(amounts[index + 1] ?? NaN, amount),
+  );
+}
+
+function findCurrencySeries(charges: readonly Transaction[]): Series[] {
+  if (!hasSimilarAmounts(charges)) return [];
   const variablePriceSeries = findVariablePriceSeries(charges);
   const allSeries = [
     ...variablePriceSeries,
@@ -137,4 +146,10 @@ export function findSeries(charges: readonly Transaction[]): Series[] {
   return allSeries
     .filter((series) => !allSeries.some((laterSeries) => isSuperseded(series, laterSeries)))
     .map((series) => continueSeries(series, otherCharges));
+}
+
+/** Finds the series among the `charges` of one merchant. */
+export function findSeries(charges: readonly Transaction[]): Series[] {
+  if (charges.length < MIN_CHARGE_COUNT || isNearDaily(charges)) return [];
+  return [...groupCharges(charges, ({ currency }) => currency).values()].flatMap(findCurrencySeries);
 }

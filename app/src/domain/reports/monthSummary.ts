@@ -1,4 +1,12 @@
-import { type CalendarDate, getMonth, type Month, shiftMonth } from '../calendar/calendarDates';
+import { addMonths, parseISO } from 'date-fns';
+
+import {
+  type CalendarDate,
+  getMonth,
+  type Month,
+  shiftMonth,
+  toCalendarDate,
+} from '../calendar/calendarDates';
 import { type Ledger, memoizeByMonth } from '../ledger/ledger';
 import {
   getReceiptSaving,
@@ -65,14 +73,17 @@ export function getMonthSummary(ledger: Ledger, month: Month): MonthSummary {
   return summarizeMonth(getMonthTransactions(ledger, month));
 }
 
+/** Returns the day of the month before `today` that has the same number, or that month's last day. */
+export function getComparisonEndDate(today: CalendarDate): CalendarDate {
+  return toCalendarDate(addMonths(parseISO(today), -1));
+}
+
 /** Summarises the month before `month`: only its days up to that of `today` while `month` is unfinished. */
 export function getComparisonSummary(ledger: Ledger, month: Month, today: CalendarDate): MonthSummary {
-  const previousMonth = shiftMonth(month, -1);
-  if (month !== getMonth(today)) return getMonthSummary(ledger, previousMonth);
+  if (month !== getMonth(today)) return getMonthSummary(ledger, shiftMonth(month, -1));
 
-  const transactions = getMonthTransactions(ledger, previousMonth);
-  // The string is only compared, so a date such as 02-31 is harmless.
-  const lastDate = previousMonth + today.slice(month.length);
+  const lastDate = getComparisonEndDate(today);
+  const transactions = getMonthTransactions(ledger, getMonth(lastDate));
   const summaryByLastDate = getSummaryByLastDate(transactions);
   if (!summaryByLastDate.has(lastDate)) {
     summaryByLastDate.set(lastDate, summarizeSpending(transactions.filter(({ date }) => date <= lastDate)));

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import type { BudgetForm } from './useBudgetForm';
 import { Card } from '../../components/ui/Card';
-import { Chip } from '../../components/ui/Chip';
+import { Checkbox } from '../../components/ui/Checkbox';
 import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
 import { THRESHOLD_OPTIONS } from '../../domain/budget/budget';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -19,17 +20,25 @@ export function ThresholdCard({ control }: Pick<BudgetForm, 'control'>) {
     );
 
   return (
-    <Card className="gap-2">
-      <View className="-mt-1 flex-row flex-wrap gap-x-2">
-        {THRESHOLD_OPTIONS.map((percent) => (
-          <Chip
-            key={percent}
-            label={formatPercent(percent / 100)}
-            icon={field.value.includes(percent) ? 'checkmark' : undefined}
-            isSelected={field.value.includes(percent)}
-            onPress={() => toggleThreshold(percent)}
-          />
-        ))}
+    <Card className="gap-3">
+      <View className="flex-row gap-1.5">
+        {THRESHOLD_OPTIONS.map((percent) => {
+          const isChecked = field.value.includes(percent);
+          return (
+            <Touchable
+              key={percent}
+              role="checkbox"
+              aria-checked={isChecked}
+              onPress={() => toggleThreshold(percent)}
+              className={`flex-1 items-center gap-1.5 rounded-field py-2.5 ${isChecked ? 'bg-primarySurface' : 'bg-surfaceMuted'}`}
+            >
+              <Text variant="label" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
+                {formatPercent(percent / 100)}
+              </Text>
+              <Checkbox isChecked={isChecked} />
+            </Touchable>
+          );
+        })}
       </View>
       <Text variant="caption" color="textSecondary">
         {t('budget.thresholds.message')}

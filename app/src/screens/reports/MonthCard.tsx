@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,27 +11,45 @@ import { IconButton } from '../../components/ui/IconButton';
 import { TONES } from '../../components/ui/IconTile';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import { getMonth, type Month } from '../../domain/calendar/calendarDates';
+import { getComparisonEndDate } from '../../domain/reports/monthSummary';
 import { useBaseMoney } from '../../hooks/useBaseMoney';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenSpending } from '../../hooks/useOpenSpending';
 import { useAppSelector } from '../../hooks/useStore';
 import { capitalizeText } from '../../i18n/createFormatter';
 import { selectComparisonSummary, selectMonthSummary } from '../../store/reports/reportSelectors';
-import { selectCurrentMonth } from '../../store/runtime/runtimeSlice';
+import { selectToday } from '../../store/runtime/runtimeSlice';
 
-function ChangeBadge({ change }: { change: ChangeText }) {
+/** Names what the month is compared with: the month before, or its first days while `month` is unfinished. */
+function useBadgeText(month: Month, { percent, previousMonthName }: ChangeText): string {
   const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const today = useAppSelector(selectToday);
+  if (month !== getMonth(today)) return t('reports.change.versus', { percent, month: previousMonthName });
+
+  const endDate = getComparisonEndDate(today);
+  const day = parseISO(endDate).getDate();
+  const date = formatDate(endDate, 'day');
+  // The name is cut from a date, where Russian and Portuguese give it the form that follows a number.
+  const monthName = date.replace(/\d+\.?/, '').trim();
+  const days = day === 1 ? date : t('reports.change.firstDays', { day, month: monthName });
+  return t('reports.change.versusDays', { percent, days });
+}
+
+function ChangeBadge({ month, change }: { month: Month; change: ChangeText }) {
+  const text = useBadgeText(month, change);
   const { icon, tone } = CHANGE_STYLES[change.direction];
   const { className, color } = TONES[tone];
   return (
     <View
       accessible
-      aria-label={change.description}
+      aria-label={`${change.description} (${text})`}
       className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${className}`}
     >
       <Icon name={icon} size={13} color={color} />
       <Text variant="caption" weight="medium" color={color}>
-        {t('reports.change.versus', { percent: change.percent, month: change.previousMonthName })}
+        {text}
       </Text>
     </View>
   );
@@ -45,7 +64,7 @@ export function MonthCard({ reportMonth, children }: { reportMonth: ReportMonth;
   const { month, hasPrevious, hasNext, shift } = reportMonth;
   const summary = useAppSelector((state) => selectMonthSummary(state, month));
   const comparison = useAppSelector((state) => selectComparisonSummary(state, month));
-  const isUnfinished = useAppSelector(selectCurrentMonth) === month;
+
   const describeChange = useChangeText(month);
   const change = summary.transactionCount > 0 ? describeChange(summary.amount, comparison.amount) : undefined;
 
@@ -79,14 +98,10 @@ export function MonthCard({ reportMonth, children }: { reportMonth: ReportMonth;
             {formatExact(summary.amount)}
           </Text>
         </Touchable>
-        {change && <ChangeBadge change={change} />}
+        {change && <ChangeBadge month={month} change={change} />}
       </View>
       {children}
-      {change && isUnfinished && (
-        <Text variant="caption" color="textSecondary" className="pt-2 text-center">
-          {t('reports.change.sameDays')}
-        </Text>
-      )}
+
       {change && comparison.pendingCount > 0 && (
         <Text variant="caption" color="warningText" className="pt-2 text-center">
           {`${capitalizeText(change.previousMonthName)}: ${t('common.ratePendingNote', { count: comparison.pendingCount })}`}

@@ -24,18 +24,27 @@ const BAR_WIDTH_RATIO = 0.72;
 const MIN_BAR_RATIO = 0.025;
 const ENTRY_DURATION_MS = 450;
 
-function BudgetLine({ budget, height }: { budget: Budget; height: number }) {
+function DashedLine() {
+  const { outline } = useColors();
+  return (
+    <Svg width="100%" height={2}>
+      <Line x1={0} x2="100%" y1={1} y2={1} stroke={outline} strokeWidth={1} strokeDasharray="3 3" />
+    </Svg>
+  );
+}
+
+/** It stands above the plot, because any bar can reach the height of the budget line. */
+function BudgetLegend({ budget }: { budget: Budget }) {
   const { t } = useTranslation();
-  const colors = useColors();
   const formatter = useFormat();
   return (
-    <View pointerEvents="none" className="absolute inset-x-0 items-start" style={{ bottom: height - 1 }}>
-      <Text variant="caption" color="textSecondary" className="mb-0.5 rounded bg-surface pr-1.5">
+    <View className="flex-row items-center gap-1.5 pt-1">
+      <View className="w-4">
+        <DashedLine />
+      </View>
+      <Text variant="caption" color="textSecondary">
         {t('reports.budgetLine', { amount: formatBudgetLimit(budget, formatter) })}
       </Text>
-      <Svg width="100%" height={2}>
-        <Line x1={0} x2="100%" y1={1} y2={1} stroke={colors.outline} strokeWidth={1} strokeDasharray="3 3" />
-      </Svg>
     </View>
   );
 }
@@ -65,7 +74,8 @@ export function MonthChart({ month }: { month: Month }) {
 
   return (
     <>
-      <View className="-mx-1 mt-7" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {budget && <BudgetLegend budget={budget} />}
+      <View className="-mx-1 mt-3" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <View pointerEvents="none" className="absolute inset-x-0 top-0" style={{ height: PLOT_HEIGHT }}>
           {width > 0 && (
             <BarChart
@@ -91,7 +101,14 @@ export function MonthChart({ month }: { month: Month }) {
               animationDuration={ENTRY_DURATION_MS}
             />
           )}
-          {budget && <BudgetLine budget={budget} height={(budget.limit / maxAmount) * PLOT_HEIGHT} />}
+          {budget && (
+            <View
+              className="absolute inset-x-1"
+              style={{ bottom: (budget.limit / maxAmount) * PLOT_HEIGHT - 1 }}
+            >
+              <DashedLine />
+            </View>
+          )}
         </View>
         <View className="flex-row">
           {entries.map((entry) => (
@@ -99,7 +116,7 @@ export function MonthChart({ month }: { month: Month }) {
               key={entry.month}
               aria-label={`${formatDate(entry.month, 'monthAndYear')}, ${formatExact(entry.amount)}`}
               onPress={() => openSpending(entry.month)}
-              className="flex-1 items-center rounded-md bg-transparent active:bg-surfaceMuted"
+              className="flex-1 items-center  rounded-md active:bg-surfaceMuted"
             >
               <View style={{ height: PLOT_HEIGHT + 6 }} />
               <Text

@@ -52,7 +52,7 @@ function Report({ kind }: { kind: ReportKind }) {
       {kind !== 'month' && transactionCount === 0 && <EmptyCard reason="emptyMonth" />}
       {kind === 'category' && <CategoryList month={month} />}
       {kind === 'merchant' && <MerchantList month={month} />}
-      {saving > 0 && <SavingCard month={month} saving={saving} />}
+      {kind !== 'month' && saving > 0 && <SavingCard month={month} saving={saving} />}
       <RecurringSection />
     </>
   );
@@ -68,7 +68,7 @@ export function ReportsScreen() {
       header={
         <TabHeader title={t('common.tabs.Reports')}>
           {hasTransactions && (
-            <SegmentedControl options={options} value={kind} onChange={setKind} isOnHeader />
+            <SegmentedControl<ReportKind> options={options} value={kind} onChange={setKind} isOnHeader />
           )}
         </TabHeader>
       }

@@ -1,11 +1,17 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import type { Month } from '../../domain/calendar/calendarDates';
 import { listMonths } from '../../domain/ledger/ledger';
 import type { Transaction } from '../../domain/ledger/transaction';
 import { createCategoryReport } from '../../domain/reports/categoryReport';
 import { getMerchantReport } from '../../domain/reports/merchantReport';
-import { createMonthReport, getAverageSpending, getLastReportMonth } from '../../domain/reports/monthReport';
+import {
+  createMonthReport,
+  getAverageSpending,
+  getLastReportMonth,
+  type MonthEntry,
+} from '../../domain/reports/monthReport';
 import { getComparisonSummary, getMonthSummary, getMonthTotal } from '../../domain/reports/monthSummary';
 import { selectCategories } from '../categories/categoriesSlice';
 import { selectLedger } from '../ledger/ledgerReducer';
@@ -13,6 +19,9 @@ import type { RootState } from '../rootReducer';
 import { selectCurrentMonth, selectToday } from '../runtime/runtimeSlice';
 
 const RECENT_TRANSACTION_COUNT = 5;
+
+const areMonthReportsEqual = (left: MonthEntry[], right: MonthEntry[]) =>
+  left.every((entry, index) => shallowEqual(entry, right[index]));
 
 export const selectMonthTotal = (state: RootState, month: Month) => getMonthTotal(selectLedger(state), month);
 
@@ -30,10 +39,11 @@ export const selectCategoryReport = createSelector(
 export const selectMerchantReport = (state: RootState, month: Month) =>
   getMerchantReport(selectLedger(state), month);
 
-/** The 12 months that are shown with `month`. Each month's total is cached. */
+/** The 12 months that are shown with `month`. */
 export const selectMonthReport = createSelector(
   [selectLedger, (state: RootState, month: Month) => getLastReportMonth(month, selectCurrentMonth(state))],
-  (ledger, lastMonth) => createMonthReport(ledger, lastMonth),
+  createMonthReport,
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: areMonthReportsEqual } },
 );
 
 export const selectAverageSpending = createSelector([selectLedger, selectCurrentMonth], getAverageSpending);
