@@ -12,8 +12,8 @@ export const FAKE_PURCHASE_KEY = 'fakeBilling/purchase';
 
 const TRIAL_DAY_COUNT = 7;
 const PLANS = [
-  { id: PREMIUM_PRODUCT_IDS.yearly, price: 2999, currency: 'EUR', displayPrice: '€29.99' },
-  { id: PREMIUM_PRODUCT_IDS.monthly, price: 399, currency: 'EUR', displayPrice: '€3.99' },
+  { id: PREMIUM_PRODUCT_IDS.yearly, price: 2999, currency: 'EUR' },
+  { id: PREMIUM_PRODUCT_IDS.monthly, price: 399, currency: 'EUR' },
 ];
 
 /** Stands in for the App Store. Its public fields are switches. The first purchase has a free trial. */

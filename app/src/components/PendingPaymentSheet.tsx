@@ -34,33 +34,30 @@ export function PendingPaymentSheet({ payment, onClose }: { payment: QueuedPayme
           {amountText ? t('applePay.pending.reported', { amountText }) : t('applePay.pending.notReported')}
         </Text>
       </View>
-      <View className="flex-row gap-2">
-        <FormTextField
-          control={control}
-          name="price"
-          label={t('common.amount')}
-          keyboardType="decimal-pad"
-          autoFocus={status === 'unreadable'}
-          className="flex-1"
-        />
-        <Controller
-          control={control}
-          name="currency"
-          render={({ field, fieldState }) => (
-            <CurrencyField
-              value={field.value}
-              valueLabel={field.value}
-              warning={
-                status === 'ambiguousCurrency' && !fieldState.isDirty
-                  ? t('applePay.pending.checkCurrency')
-                  : undefined
-              }
-              onChange={field.onChange}
-              className="flex-1"
-            />
-          )}
-        />
-      </View>
+
+      <FormTextField
+        control={control}
+        name="price"
+        label={t('common.amount')}
+        keyboardType="decimal-pad"
+        autoFocus={status === 'unreadable'}
+      />
+      <Controller
+        control={control}
+        name="currency"
+        render={({ field, fieldState }) => (
+          <CurrencyField
+            value={field.value}
+            warning={
+              status === 'ambiguousCurrency' && !fieldState.isDirty
+                ? t('applePay.pending.checkCurrency')
+                : undefined
+            }
+            onChange={field.onChange}
+          />
+        )}
+      />
+
       <FormTextField
         control={control}
         name="merchant"

@@ -10,11 +10,9 @@ export interface TrialLength {
 
 export interface Plan {
   id: string;
-  /** Minor units of `currency`, for comparing plans. */
+  /** Minor units of `currency`. */
   price: number;
   currency: string;
-  /** The billed price as the App Store formats it. */
-  displayPrice: string;
   /** Null when the plan has no free trial or this user is not eligible for it. */
   trial: TrialLength | null;
 }

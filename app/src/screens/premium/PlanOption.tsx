@@ -51,7 +51,7 @@ export function PlanOption({ plan, savingPercent, isSelected, onPress }: PlanOpt
         </Text>
       </View>
       <Text variant="section" weight="bold" isNumeric>
-        {plan.displayPrice}
+        {formatMoney(plan.price, plan.currency)}
       </Text>
     </Touchable>
   );

@@ -28,8 +28,8 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
   const { runningAction, result, restore, manage } = useBillingActions();
 
   if (!billing.isSupported) return <NotSoldScreen />;
-  // A purchase on the paywall can outdate this result.
-  const currentResult = isPremium && result === 'nothingToRestore' ? undefined : result;
+  // A purchase on the paywall or an expiry can outdate the result of a restore.
+  const isResultOutdated = result === (isPremium ? 'nothingToRestore' : 'restored');
   return (
     <Screen
       header={
@@ -39,7 +39,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
       }
       footer={
         <>
-          <BillingNotice result={currentResult} />
+          {!isResultOutdated && <BillingNotice result={result} />}
           {isPremium ? (
             <Button label={t('premium.manage')} isBusy={runningAction === 'manage'} onPress={manage} />
           ) : (

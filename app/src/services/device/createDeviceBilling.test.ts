@@ -7,7 +7,7 @@ const { monthly, yearly } = PREMIUM_PRODUCT_IDS;
 const FREE_TRIAL = { isEligible: true, isFreeTrial: true, unit: 'week', unitCount: 2 };
 
 function getPlans(...products) {
-  const product = { id: monthly, price: '3.99', currency: 'EUR', displayPrice: '3,99 €' };
+  const product = { id: monthly, price: '3.99', currency: 'EUR' };
   const getProducts = async () => products.map((fields) => ({ ...product, ...fields }));
   return createDeviceBilling({ getProducts }).getPlans();
 }

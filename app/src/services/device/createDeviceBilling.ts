@@ -38,12 +38,11 @@ function getTrialLength(offer: StoreKitProduct['introductoryOffer']): TrialLengt
   return { unit, count: count * offer.unitCount };
 }
 
-function toPlan({ id, price, currency, displayPrice, introductoryOffer }: StoreKitProduct): Plan {
+function toPlan({ id, price, currency, introductoryOffer }: StoreKitProduct): Plan {
   return {
     id,
     price: toMinorUnits(price, currency),
     currency,
-    displayPrice,
     trial: getTrialLength(introductoryOffer),
   };
 }
