@@ -1,8 +1,7 @@
-import { toDecimalString, toMinorUnits } from '@tallyroll/common/money';
-
 import { INCOME_CATEGORY_ID } from '../ledger/category';
 import type { ReceiptDetails, Transaction } from '../ledger/transaction';
 import { findMainCategoryId, sumReceipt } from '../receipts/receiptDetails';
+import { changeReceiptCurrency } from '../receipts/receiptDraft';
 
 /** Moves all spending of `transaction`. Reports count a receipt by its items, so those move too. */
 export function recategorizeTransaction(transaction: Transaction, categoryId: string): Transaction {
@@ -22,23 +21,6 @@ export function replaceReceipt(transaction: Transaction, receipt: ReceiptDetails
 /** False once a linked source has supplied the amount, which may then differ from the printed total. */
 export function isAmountFromReceipt({ origins, receipt, currency }: Transaction): boolean {
   return origins.length === 1 && receipt?.currency === currency;
-}
-
-/** Keeps the printed figures of `receipt` and reads them in another currency. */
-function changeReceiptCurrency(receipt: ReceiptDetails, currency: string): ReceiptDetails {
-  const rescale = (amount: number) => toMinorUnits(toDecimalString(amount, receipt.currency), currency);
-  return {
-    currency,
-    total: rescale(receipt.total),
-    items: receipt.items.map((item) => ({
-      ...item,
-      discount: rescale(item.discount),
-      total: rescale(item.total),
-    })),
-    receiptDiscount: rescale(receipt.receiptDiscount),
-    addedTax: rescale(receipt.addedTax),
-    otherCharges: rescale(receipt.otherCharges),
-  };
 }
 
 export function changeAmount(transaction: Transaction, amount: number, currency: string): Transaction {

@@ -3,7 +3,6 @@ import {
   type DateRange,
   getMonth,
   getMonthRange,
-  shiftDate,
   shiftMonth,
 } from '../calendar/calendarDates';
 
@@ -16,7 +15,6 @@ export function getDatePresets(today: CalendarDate) {
   return {
     thisMonth: getMonthRange(getMonth(today)),
     lastMonth: getMonthRange(shiftMonth(getMonth(today), -1)),
-    last30Days: { startDate: shiftDate(today, -29), endDate: today },
     thisYear: getYearRange(year),
     lastYear: getYearRange(year - 1),
   };

@@ -1,7 +1,9 @@
-import { getMonthSearchIndex, parseSearchTerms } from './searchIndex';
+import { sumAmounts } from '@tallyroll/common/money';
+
+import { createTextSearch, getFoldedDetails, parseSearchTerms, type Selection } from './textSearch';
 import { getMonth } from '../calendar/calendarDates';
 import { INCOME_CATEGORY_ID } from '../ledger/category';
-import { type Ledger, listMonths } from '../ledger/ledger';
+import { type Ledger, listMonths, memoizeByMonth } from '../ledger/ledger';
 import {
   getReceiptSaving,
   getSpendingAmount,
@@ -30,7 +32,14 @@ export interface FilterResult {
 }
 
 type TransactionPredicate = (transaction: Transaction) => boolean;
-type ItemPredicate = (item: LineItem, index: number) => boolean;
+
+/** Shared by all searches, so that a keystroke allocates nothing for a transaction that matches whole. */
+const getWholeMatches = memoizeByMonth((transactions) =>
+  transactions.map((transaction): TransactionMatch => ({
+    transaction,
+    amount: getSpendingAmount(transaction),
+  })),
+);
 
 function createMerchantPredicate(merchantKeys: readonly string[]): TransactionPredicate {
   const isMatchByMerchant = new Map<string, boolean>();
@@ -60,55 +69,55 @@ function createTransactionPredicate(filter: TransactionFilter): TransactionPredi
   return predicates.reduce((left, right) => (transaction) => left(transaction) && right(transaction));
 }
 
-function matchItems(transaction: Transaction, isMatchingItem: ItemPredicate): TransactionMatch | undefined {
-  const items = transaction.receipt!.items.filter(isMatchingItem);
-  if (items.length === 0) return undefined;
-  let amount = 0;
-  for (const part of splitByItem(transaction)) if (items.includes(part.item)) amount += part.amount;
-  return { transaction, amount, items };
-}
-
 /** Mirrors splitByCategory: items carry the categories unless they sum to 0. Income is never split. */
 function hasItemCategories({ receipt, categoryId }: Transaction): boolean {
-  if (!receipt || categoryId === INCOME_CATEGORY_ID) return false;
-  return receipt.items.reduce((sum, { total }) => sum + total, 0) !== 0;
+  return !!receipt && categoryId !== INCOME_CATEGORY_ID && sumItems(receipt.items) !== 0;
 }
 
-/** Applies the conditions that can select single items. `isSearchedItem` is undefined if all items qualify. */
-function matchTransaction(
+/** Narrows `selection` by the conditions that can select single items. */
+function narrowSelection(
   transaction: Transaction,
+  selection: NonNullable<Selection>,
   { categoryIds, itemNames }: TransactionFilter,
-  isSearchedItem: ItemPredicate | undefined,
-): TransactionMatch | undefined {
-  const items = transaction.receipt?.items;
-  const hasOtherCategory = (item: { categoryId: string }) => !categoryIds!.includes(item.categoryId);
-  const isSplit = !!categoryIds && hasItemCategories(transaction);
-  if (categoryIds && !isSplit && hasOtherCategory(transaction)) return undefined;
+): Selection {
+  const isSplit = hasItemCategories(transaction);
+  if (categoryIds && !isSplit && !categoryIds.includes(transaction.categoryId)) return undefined;
+  if (!transaction.receipt) return selection;
 
-  const isNarrowedByCategory = isSplit && items!.some(hasOtherCategory);
-  const isNarrowedByName = itemNames && items?.some(({ name }) => itemNames.includes(name));
-  if (!isSearchedItem && !isNarrowedByCategory && !isNarrowedByName) {
-    return { transaction, amount: getSpendingAmount(transaction) };
-  }
-  return matchItems(
-    transaction,
-    (item, index) =>
-      (!isSearchedItem || isSearchedItem(item, index)) &&
-      !(isNarrowedByCategory && hasOtherCategory(item)) &&
-      (!isNarrowedByName || itemNames.includes(item.name)),
-  );
+  const allItems = transaction.receipt.items;
+  const isNamed = ({ name }: LineItem) => !!itemNames?.includes(name);
+  let items = selection === true ? allItems : selection;
+  if (categoryIds && isSplit) items = items.filter(({ categoryId }) => categoryIds.includes(categoryId));
+  if (allItems.some(isNamed)) items = items.filter(isNamed);
+  if (selection === true && items.length === allItems.length) return true;
+  return items.length > 0 ? items : undefined;
+}
+
+function sumItems(items: readonly LineItem[]): number {
+  let sum = 0;
+  for (let index = 0; index < items.length; index++) sum += items[index]!.total;
+  return sum;
+}
+
+function getItemSpending(transaction: Transaction, items: readonly LineItem[]): number {
+  // Most receipts have no tax, tip or conversion to spread.
+  if (sumItems(transaction.receipt!.items) === getSpendingAmount(transaction)) return sumItems(items);
+  return sumAmounts(splitByItem(transaction).map(({ item, amount }) => (items.includes(item) ? amount : 0)));
 }
 
 export function sumMatches(matches: readonly TransactionMatch[]): Omit<FilterResult, 'matches'> {
-  const total = { amount: 0, pendingCount: 0 };
+  let amount = 0;
+  let pendingCount = 0;
   let incomeAmount = 0;
-  for (const { transaction, amount } of matches) {
-    total.amount += amount;
-    if (amount !== 0 || transaction.excludeReason) continue;
-    if (transaction.baseAmount === null) total.pendingCount += isSpending(transaction) ? 1 : 0;
-    else if (transaction.categoryId === INCOME_CATEGORY_ID) incomeAmount += transaction.baseAmount;
+  for (let index = 0; index < matches.length; index++) {
+    const match = matches[index]!;
+    amount += match.amount;
+    if (match.amount !== 0) continue;
+    const { baseAmount, categoryId, excludeReason } = match.transaction;
+    if (baseAmount === null) pendingCount += isSpending(match.transaction) ? 1 : 0;
+    else if (categoryId === INCOME_CATEGORY_ID && !excludeReason) incomeAmount += baseAmount;
   }
-  return { total, incomeAmount };
+  return { total: { amount, pendingCount }, incomeAmount };
 }
 
 /** Returns the transactions that match `filter`. A receipt counts only with its matching items. */
@@ -116,28 +125,24 @@ export function filterTransactions(ledger: Ledger, filter: TransactionFilter): F
   const { startDate = '0000-01', endDate = '9999-12' } = filter;
   const isSelected = createTransactionPredicate(filter);
   const terms = parseSearchTerms(filter.searchText ?? '');
+  const searchTransaction = createTextSearch(terms);
+  const hasItemConditions = filter.categoryIds !== undefined || filter.itemNames !== undefined;
   const matches: TransactionMatch[] = [];
 
   for (const month of listMonths(ledger)) {
     if (month < getMonth(startDate) || month > getMonth(endDate)) continue;
     const transactions = ledger[month]!;
-    const searchIndex = terms.length > 0 ? getMonthSearchIndex(transactions) : undefined;
-    transactions.forEach((transaction, index) => {
-      if (isSelected && !isSelected(transaction)) return;
-      let isSearchedItem: ItemPredicate | undefined;
-      if (searchIndex) {
-        const text = searchIndex.transactionTexts[index]!;
-        const missingTerms = terms.filter((term) => !text.includes(term));
-        if (missingTerms.length > 0) {
-          const names = searchIndex.itemNames[index];
-          if (!names) return;
-          isSearchedItem = (_item, itemIndex) =>
-            missingTerms.every((term) => names[itemIndex]!.includes(term));
-        }
-      }
-      const match = matchTransaction(transaction, filter, isSearchedItem);
-      if (match) matches.push(match);
-    });
+    const wholeMatches = getWholeMatches(transactions);
+    const details = terms.length > 0 && getFoldedDetails(transactions);
+    for (let index = 0; index < transactions.length; index++) {
+      const transaction = transactions[index]!;
+      if (isSelected && !isSelected(transaction)) continue;
+      let selection = details ? searchTransaction(transaction, details[index]!) : true;
+      if (selection && hasItemConditions) selection = narrowSelection(transaction, selection, filter);
+      if (selection === true) matches.push(wholeMatches[index]!);
+      else if (selection)
+        matches.push({ transaction, amount: getItemSpending(transaction, selection), items: selection });
+    }
   }
   return { matches, ...sumMatches(matches) };
 }

@@ -1,7 +1,7 @@
 import { foldText } from '@tallyroll/common/text';
 
 import type { TransactionMatch } from './filterTransactions';
-import { parseSearchTerms } from './searchIndex';
+import { parseSearchTerms } from './textSearch';
 import { getBankDescription } from '../ledger/transaction';
 
 /** Returns the items, note or description that caused `match`, or undefined when the merchant shows why. */

@@ -72,7 +72,7 @@ export function TransactionDetailScreen({ route, navigation }: ScreenProps<'Tran
       footer={<Button label={t('common.edit')} icon="create-outline" onPress={openForm} />}
     >
       <RateCard transaction={transaction} />
-      <FactsCard transaction={transaction} onChange={saveEdit} onEditNote={openForm} />
+      <FactsCard transaction={transaction} onChange={saveEdit} onOpenForm={openForm} />
       <SuggestedLinkCard transaction={transaction} />
       <ItemsSection transaction={transaction} onChange={saveEdit} />
       <SourcesSection transaction={transaction} />

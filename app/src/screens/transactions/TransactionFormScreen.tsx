@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AmountInput } from './form/AmountInput';
 import { CategoryGrid } from './form/CategoryGrid';
@@ -13,7 +14,11 @@ import { StackHeader } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { FormTextField } from '../../components/ui/TextField';
 import { useDayLabel } from '../../hooks/useDayLabel';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { ScreenProps } from '../../navigation/types';
+
+/** On a shorter screen, the amount and the keyboard together leave no room for a text field. */
+const MIN_TALL_HEIGHT = 740;
 
 export function TransactionFormScreen({ route }: ScreenProps<'TransactionForm'>) {
   const { t } = useTranslation();
@@ -21,14 +26,19 @@ export function TransactionFormScreen({ route }: ScreenProps<'TransactionForm'>)
   const transaction = useTransaction(route.params?.transactionId);
   const form = useTransactionForm(transaction);
   const { kind, date, accountId } = form.values;
+  const [isAmountFocused, setIsAmountFocused] = useState(!transaction);
+  const isShortScreen = useWindowDimensions().height < MIN_TALL_HEIGHT;
+  const isAmountHidden = useIsKeyboardVisible() && isShortScreen && !isAmountFocused;
 
   const header = (
     <StackHeader
       hasCloseButton
       title={t(transaction ? 'transactions.form.editTitle' : `transactions.form.titles.${kind}`)}
     >
-      <AmountInput form={form} isAutoFocused={!transaction} />
-      <KindAndCurrencyChips form={form} />
+      <View className={`gap-3 ${isAmountHidden ? 'hidden' : 'flex'}`}>
+        <AmountInput form={form} isAutoFocused={!transaction} onFocusChange={setIsAmountFocused} />
+        <KindAndCurrencyChips form={form} />
+      </View>
     </StackHeader>
   );
 

@@ -6,11 +6,11 @@ import { ResultSummary } from './list/ResultSummary';
 import { useFilterResult } from './list/useFilterResult';
 import { useTransactionSearch } from './list/useTransactionSearch';
 import { Card } from '../../components/ui/Card';
+import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { TabHeader } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
-import { Chip } from '../../components/ui/Chip';
 import { useAddActions } from '../../hooks/useAddActions';
 
 export function TransactionsScreen() {
@@ -18,6 +18,7 @@ export function TransactionsScreen() {
   const { manual } = useAddActions();
   const search = useTransactionSearch();
   const result = useFilterResult(search.filter);
+  const isLedgerEmpty = !search.isFiltered && result.matches.length === 0;
 
   const header = (
     <TabHeader
@@ -28,13 +29,17 @@ export function TransactionsScreen() {
         )
       }
     >
-      <SearchField
-        isOnHeader
-        placeholder={t('transactions.list.searchPlaceholder')}
-        value={search.searchText}
-        onChangeText={search.setSearchText}
-      />
-      <FilterChips selection={search.selection} onChange={search.changeSelection} />
+      {!isLedgerEmpty && (
+        <>
+          <SearchField
+            isOnHeader
+            placeholder={t('transactions.list.searchPlaceholder')}
+            value={search.searchText}
+            onChangeText={search.setSearchText}
+          />
+          <FilterChips selection={search.selection} onChange={search.changeSelection} />
+        </>
+      )}
     </TabHeader>
   );
 

@@ -1,7 +1,7 @@
+import { replaceReceipt } from '../../domain/entry/editTransaction';
 import { createManualTransaction, type TransactionEntry } from '../../domain/entry/transactionEntry';
 import { findTransaction } from '../../domain/ledger/ledger';
 import type { ReceiptDetails, Transaction } from '../../domain/ledger/transaction';
-import { replaceReceipt } from '../../domain/entry/editTransaction';
 import { getItemRecategorizations } from '../../domain/receipts/getItemRecategorizations';
 import { recordCorrections, type RuleProposal } from '../corrections/recordCorrections';
 import { changeLedger } from '../ledger/changeLedger';

@@ -17,14 +17,17 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectAccount } from '../../../store/accounts/accountsSlice';
 
+/** The header may truncate a longer merchant name, so the card repeats it in full. */
+const MAX_TITLE_LENGTH = 24;
+
 interface FactsCardProps {
   transaction: Transaction;
   onChange(transaction: Transaction): void;
-  onEditNote(): void;
+  onOpenForm(): void;
 }
 
 /** The category, date, account and note. A choice in a picker is saved at once. */
-export function FactsCard({ transaction, onChange, onEditNote }: FactsCardProps) {
+export function FactsCard({ transaction, onChange, onOpenForm }: FactsCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const category = useCategories().getCategory(transaction.categoryId);
@@ -38,6 +41,14 @@ export function FactsCard({ transaction, onChange, onEditNote }: FactsCardProps)
   return (
     <>
       <ListCard>
+        {transaction.merchant.length > MAX_TITLE_LENGTH && (
+          <FactRow
+            label={t('common.merchant')}
+            value={transaction.merchant}
+            leading={<IconTile icon="storefront" />}
+            onPress={onOpenForm}
+          />
+        )}
         <FactRow
           label={t('common.category')}
           value={isMixed ? `${category.label} +${otherCategoryCount}` : category.label}
@@ -63,7 +74,7 @@ export function FactsCard({ transaction, onChange, onEditNote }: FactsCardProps)
             label={t('transactions.note')}
             value={transaction.note}
             leading={<IconTile icon="chatbox-ellipses" />}
-            onPress={onEditNote}
+            onPress={onOpenForm}
           />
         ) : null}
       </ListCard>

@@ -14,13 +14,19 @@ const HORIZONTAL_MARGIN = 56;
 const DIGIT_WIDTH_RATIO = 0.66;
 const SINGLE_SEPARATOR_PATTERN = /^(\d*)[.,](\d*)$/;
 
+interface AmountInputProps {
+  form: TransactionForm;
+  isAutoFocused: boolean;
+  onFocusChange(isFocused: boolean): void;
+}
+
 /** The large amount in the form's header, with the currency symbol where the locale puts it. */
-export function AmountInput({ form, isAutoFocused }: { form: TransactionForm; isAutoFocused: boolean }) {
+export function AmountInput({ form, isAutoFocused, onFocusChange }: AmountInputProps) {
   const { t } = useTranslation();
   const { decimalSeparator, formatMoney, formatMoneyInput, getCurrencySymbol } = useFormat();
   const { width } = useWindowDimensions();
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, value, onChange },
     fieldState,
   } = useController({ control: form.control, name: 'amount' });
   const { currency } = form.values;
@@ -28,6 +34,8 @@ export function AmountInput({ form, isAutoFocused }: { form: TransactionForm; is
   const isSymbolFirst = formatMoney(0, currency).startsWith(symbol);
   const placeholder = formatMoneyInput(0, currency);
   const text = value || placeholder;
+  // TextInput draws its placeholder in the regular weight.
+  const weight = value ? 'bold' : 'regular';
   const fontSize = Math.min(
     MAX_FONT_SIZE,
     (width - HORIZONTAL_MARGIN) / ((text + symbol).length * DIGIT_WIDTH_RATIO),
@@ -49,6 +57,7 @@ export function AmountInput({ form, isAutoFocused }: { form: TransactionForm; is
         <Text
           aria-hidden
           variant="hero"
+          weight={weight}
           color={value ? 'headerText' : 'headerTextSecondary'}
           style={{ fontSize }}
         >
@@ -56,7 +65,7 @@ export function AmountInput({ form, isAutoFocused }: { form: TransactionForm; is
         </Text>
         <View>
           {/* An input does not size itself to its text, so this invisible copy does that for it. */}
-          <Text aria-hidden variant="hero" className="pr-1 opacity-0" style={{ fontSize }}>
+          <Text aria-hidden variant="hero" weight={weight} className="pr-1 opacity-0" style={{ fontSize }}>
             {text}
           </Text>
           <TextInput
@@ -70,7 +79,8 @@ export function AmountInput({ form, isAutoFocused }: { form: TransactionForm; is
             placeholder={placeholder}
             value={value}
             onChangeText={changeText}
-            onBlur={onBlur}
+            onFocus={() => onFocusChange(true)}
+            onBlur={() => onFocusChange(false)}
             style={{ position: 'absolute', top: 0, bottom: 0, left: 0, right: -fontSize, fontSize }}
           />
         </View>

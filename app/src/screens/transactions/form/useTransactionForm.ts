@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type EntryHistory, findKnownMerchant, getEntryHistory } from '../../../domain/entry/entryHistory';
 import { applyEntry, getEntryKind } from '../../../domain/entry/transactionEntry';
-import { INCOME_CATEGORY_ID, OTHER_CATEGORY_ID } from '../../../domain/ledger/category';
+import { OTHER_CATEGORY_ID } from '../../../domain/ledger/category';
 import type { Transaction } from '../../../domain/ledger/transaction';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormat } from '../../../hooks/useFormat';
@@ -18,7 +18,7 @@ import {
   type TransactionFormOutput,
 } from '../../../schemas/transactionForm';
 import { selectAccounts } from '../../../store/accounts/accountsSlice';
-import { selectCategorizer } from '../../../store/categories/selectCategorizer';
+import { selectPurchaseCategorizer } from '../../../store/categories/selectCategorizer';
 import { selectLedger } from '../../../store/ledger/ledgerReducer';
 import { selectToday } from '../../../store/runtime/runtimeSlice';
 import { addEntry, updateTransaction } from '../../../store/transactions/transactionThunks';
@@ -58,13 +58,13 @@ function useDefaultValues(transaction: Transaction | undefined, history: EntryHi
 
 /** Returns a function that gives the spending category of a merchant, or undefined when nothing is known. */
 function useCategorySuggestion(history: EntryHistory): (merchant: string) => string | undefined {
-  const categorize = useAppSelector(selectCategorizer);
+  const categorize = useAppSelector(selectPurchaseCategorizer);
   return (merchant) => {
     const { categoryId, reason } = categorize(
       { merchant },
       () => findKnownMerchant(history, merchant)?.categoryId ?? suggestMerchantCategory(merchant),
     );
-    return reason === 'fallback' || categoryId === INCOME_CATEGORY_ID ? undefined : categoryId;
+    return reason === 'fallback' ? undefined : categoryId;
   };
 }
 

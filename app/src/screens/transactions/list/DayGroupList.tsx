@@ -20,6 +20,9 @@ type ListItem =
   | { type: 'day'; key: string; day: DayGroup }
   | { type: 'transaction'; key: string; match: TransactionMatch; isFirst: boolean; isLast: boolean };
 
+const getItemKey = ({ key }: ListItem) => key;
+const getItemType = ({ type }: ListItem) => type;
+
 function toListItems(day: DayGroup): ListItem[] {
   const rows = day.matches.map((match, index): ListItem => ({
     type: 'transaction',
@@ -48,6 +51,10 @@ export function DayGroupList({ matches, filter, header, emptyState }: DayGroupLi
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
+  function showNextPage() {
+    if (matchCount < matches.length) setPaging({ filter, matchCount: items.length + PAGE_SIZE });
+  }
+
   function renderItem({ item }: { item: ListItem }) {
     if (item.type === 'day') return <DayHeader day={item.day} />;
     const { match, isFirst, isLast } = item;
@@ -67,9 +74,9 @@ export function DayGroupList({ matches, filter, header, emptyState }: DayGroupLi
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      onEndReached={() => setPaging({ filter, matchCount: Math.max(matchCount, items.length) + PAGE_SIZE })}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      onEndReached={showNextPage}
       onEndReachedThreshold={3}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"

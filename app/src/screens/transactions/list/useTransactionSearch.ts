@@ -5,7 +5,7 @@ import { expandCategoryIds } from '../../../domain/ledger/category';
 import type { TransactionSource } from '../../../domain/ledger/transaction';
 import type { TransactionFilter } from '../../../domain/ledger/transactionFilter';
 import { runInChunks } from '../../../domain/runInChunks';
-import { buildSearchIndex } from '../../../domain/search/searchIndex';
+import { prepareSearch } from '../../../domain/search/textSearch';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectAccounts } from '../../../store/accounts/accountsSlice';
 import { selectCategories } from '../../../store/categories/categoriesSlice';
@@ -39,7 +39,7 @@ export function useTransactionSearch() {
   // The field shows a keystroke before the list renders its result.
   const deferredSearchText = useDeferredValue(searchText.trim());
 
-  useEffect(() => void runInChunks(buildSearchIndex(ledger)), [ledger]);
+  useEffect(() => void runInChunks(prepareSearch(ledger)), [ledger]);
 
   // A selected account or category may have been deleted in Settings since.
   const selection = useMemo(

@@ -23,9 +23,10 @@ export function MissingRateSection({ group }: { group: MissingRateGroup }) {
   const count = transactions.length;
 
   return (
-    <Section title={getCurrencyName(currency)} detail={t('common.transactionCount', { count })}>
+    <Section title={getCurrencyName(currency)}>
       <ListCard>
-        <View className="gap-3 py-4">
+        <View className="py-4">
+          <Text variant="row">{t('common.transactionCount', { count })}</Text>
           <Text color="textSecondary">
             {t(isUnavailable ? 'transactions.rates.unavailableHint' : 'transactions.rates.pendingHint')}
           </Text>
@@ -33,6 +34,7 @@ export function MissingRateSection({ group }: { group: MissingRateGroup }) {
             label={t(count > 1 ? 'transactions.rates.enterForAll' : 'transactions.rates.enter')}
             variant={isUnavailable ? 'primary' : 'secondary'}
             isCompact
+            className="mt-3"
             onPress={() => setIsSheetOpen(true)}
           />
         </View>
