@@ -61,6 +61,21 @@ describe('sign', () => {
     expect(layout.mapping.isSpendingPositive).toBe(false);
   });
 
+  it('keeps a file of spending negative, whatever its words', () => {
+    const layout = detectFromRows('2025-03-14,Mobile top up,-10.00', '2025-03-15,Return ticket,-5.00');
+    expect(layout.mapping.isSpendingPositive).toBe(false);
+  });
+
+  it('keeps unexplained positive amounts under the header of a bank account', () => {
+    const { layout } = parseCsv('Date,Counterparty,Amount\n2025-03-14,Zorblax,10.00\n2025-03-15,Quux,20.00');
+    expect(layout.mapping.isSpendingPositive).toBe(false);
+  });
+
+  it('does not take descriptions for debit/credit marks', () => {
+    const layout = detectFromRows('2025-03-14,Purchase,10.00', '2025-03-15,Refund,20.00');
+    expect(layout.mapping.descriptionColumns).toEqual([1]);
+  });
+
   it('keeps positive amounts by which the balance rises', () => {
     const { layout } = parseCsv(
       `${HEADER},Balance\n2025-03-14,Zorblax,10.00,110.00\n2025-03-15,Quux,20.00,130.00`,

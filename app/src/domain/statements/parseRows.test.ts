@@ -86,6 +86,16 @@ describe('amounts', () => {
     expect(parseCsv(csv).rows.map(({ amount }) => amount)).toEqual([-500, -700, 700]);
   });
 
+  it('pairs a deposit column with the unknown column beside it', () => {
+    const csv = 'Date;Text;Payment;Deposit\n14.03.2025;A;5,00;\n15.03.2025;B;;7,00';
+    expect(parseCsv(csv).rows.map(({ amount }) => amount)).toEqual([-500, 700]);
+  });
+
+  it('prefers the amount whose name has a currency', () => {
+    const csv = 'Date;Text;Amount;Currency;Amount (EUR)\n14.03.2025;Diner;-10,00;USD;-9,20';
+    expect(summarizeCsv(csv)).toEqual(['2025-03-14 -9.20 EUR Diner (-10.00 USD)']);
+  });
+
   it('survives every combination of separators, signs and symbols', () => {
     const separators = fc.constantFrom(
       ['', '.'],
@@ -129,6 +139,8 @@ describe('cash withdrawals', () => {
 
   it.each([
     'ATM 762019',
+    'Saque com cartão',
+    'Reintegro, Cajero 0049, Comisión 0,00',
     'Зняття готівки',
     'Выдача наличных',
     'Retirada de efectivo',

@@ -5,8 +5,8 @@ import { FileRow } from './FileRow';
 import { ImportHeader } from './ImportHeader';
 import { ImportIntro } from './ImportIntro';
 import { MappingStep } from './MappingStep';
-import { ProgressFooter } from './ProgressFooter';
 import { useStatementFile } from './useStatementFile';
+import { ProgressFooter } from '../../components/ProgressFooter';
 import { Button } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
 import { Screen } from '../../components/ui/Screen';
@@ -21,7 +21,7 @@ export function ImportScreen() {
     return (
       <Screen
         header={<ImportHeader />}
-        footer={<ProgressFooter progress={progress} onCancel={cancelReading} />}
+        footer={<ProgressFooter label={t('import.reading')} progress={progress} onCancel={cancelReading} />}
       >
         <ListCard>
           <FileRow name={pickedName} />

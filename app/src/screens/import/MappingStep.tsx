@@ -6,10 +6,10 @@ import { DateOrderQuestion } from './DateOrderQuestion';
 import { FileRow } from './FileRow';
 import { FormatFields } from './FormatFields';
 import { ImportHeader } from './ImportHeader';
-import { ProgressFooter } from './ProgressFooter';
 import { RowPreview } from './RowPreview';
 import { useImportForm } from './useImportForm';
 import type { StatementFile } from './useStatementFile';
+import { ProgressFooter } from '../../components/ProgressFooter';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -30,11 +30,18 @@ export function MappingStep({ file, onChangeFile }: { file: StatementFile; onCha
         <Button label={t('common.continue')} onPress={form.submit} />
       </>
     ) : (
-      <ProgressFooter progress={form.progress} onCancel={form.cancelParsing} />
+      <ProgressFooter label={t('import.reading')} progress={form.progress} onCancel={form.cancelParsing} />
     );
 
   return (
     <Screen header={<ImportHeader />} footer={footer}>
+      {form.dateAmbiguity && (
+        <DateOrderQuestion
+          ambiguity={form.dateAmbiguity}
+          answer={form.isDateOrderKnown ? form.mapping.dateOrder : undefined}
+          onAnswer={form.changeDateOrder}
+        />
+      )}
       <Card className="gap-2 pt-1">
         <FileRow
           name={file.name}
@@ -54,13 +61,6 @@ export function MappingStep({ file, onChangeFile }: { file: StatementFile; onCha
           onChange={form.changeAccount}
         />
       </Card>
-      {form.dateAmbiguity && (
-        <DateOrderQuestion
-          ambiguity={form.dateAmbiguity}
-          answer={form.isDateOrderKnown ? form.mapping.dateOrder : undefined}
-          onAnswer={form.changeDateOrder}
-        />
-      )}
       <RowPreview file={file} form={form} />
       <ColumnFields file={file} form={form} />
       <FormatFields file={file} form={form} />

@@ -3,8 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AccountFields } from '../../components/AccountFields';
-import { Button } from '../../components/ui/Button';
-import { Sheet } from '../../components/ui/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import type { Account } from '../../domain/ledger/account';
 import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { useServices } from '../../hooks/useServices';
@@ -23,7 +22,7 @@ export function NewAccountSheet({ currency, onCreate, onClose }: NewAccountSheet
   const dispatch = useAppDispatch();
   const { createId } = useServices();
   const showSaveFeedback = useSaveFeedback();
-  const { control, handleSubmit } = useForm<AccountFormValues>({
+  const { control, formState, handleSubmit } = useForm<AccountFormValues>({
     resolver: zodResolver(createAccountFormSchema(t)),
     defaultValues: { name: t('import.defaultAccountName', { currency }), kind: 'bank', currency },
   });
@@ -37,12 +36,13 @@ export function NewAccountSheet({ currency, onCreate, onClose }: NewAccountSheet
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('import.newAccount')}
+      isDirty={formState.isDirty}
+      onSubmit={createAccount}
       onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={createAccount} />}
     >
       <AccountFields control={control} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { countBalanceSteps, getValues, negateValues, subtractMagnitudes } from './balances';
+import { findCurrencySymbols } from './findCurrencySymbols';
 import { classifyNumberHeader } from './headerKeywords';
 import type { ColumnProfile } from './profileColumns';
 import { countMatches, findBest } from './statistics';
@@ -113,49 +114,86 @@ function holdsMerchantCodes({ headerText, filledTexts }: ColumnProfile): boolean
   return /тип|categor|категор/.test(headerText) && codeCount > filledTexts.length / 2;
 }
 
+function namesCurrency({ name }: ColumnProfile): boolean {
+  return findCurrencySymbols(name).length > 0;
+}
+
+/** `columns` are ordered by the rank of their names. Among equal names, the fullest that moves the balance wins. */
+function chooseAmountColumn(
+  columns: readonly ColumnProfile[],
+  balance?: ColumnProfile,
+): ColumnProfile | undefined {
+  const fullestCount = Math.max(...columns.map(countNonZero));
+  const fullColumns = columns.filter((column) => countNonZero(column) >= fullestCount / 2);
+  const getKind = ({ headerText }: ColumnProfile) => classifyNumberHeader(headerText);
+  return findBest(
+    fullColumns.filter((column) => getKind(column) === getKind(fullColumns[0]!)),
+    (column) =>
+      countNonZero(column) +
+      (balance ? countBalanceSteps(getValues(column), getValues(balance)) : 0) +
+      Number(namesCurrency(column)) / 2,
+  );
+}
+
+/** Finds the other half of a debit and credit pair of which only `column` has a known name. */
+function findCounterpart(column: ColumnProfile | undefined, unnamedColumns: readonly ColumnProfile[]) {
+  return (
+    column &&
+    unnamedColumns.find(
+      (other) =>
+        Math.abs(other.index - column.index) === 1 &&
+        countMoneyLike(other) > 0 &&
+        areExclusive(column, other),
+    )
+  );
+}
+
+/** Some files have both a pair and a single amount. The single one is used if it is signed and as complete. */
+function prefersSingleAmount(amount: ColumnProfile, pairCount: number): boolean {
+  const isInAccountCurrency = classifyNumberHeader(amount.headerText) !== 'transactionAmount';
+  const amountCount = countNonZero(amount);
+  return (
+    pairCount < amountCount / 2 ||
+    (hasNegativeAmount(amount) && isInAccountCurrency && amountCount >= pairCount)
+  );
+}
+
 export function detectAmountColumns(profiles: readonly ColumnProfile[]): AmountColumns {
   const columns = profiles.filter(({ shape }) => shape === 'number' || shape === 'empty');
   const kinds = columns.map(({ headerText }) => classifyNumberHeader(headerText));
   const findColumns = (kind: NumberKind) => columns.filter((_, index) => kinds[index] === kind);
   const findFullest = (kind: NumberKind) => findBest(findColumns(kind), countNonZero);
-
+  const unnamedColumns = findColumns(undefined);
+  const namedAmounts = AMOUNT_KINDS.flatMap(findColumns).filter(({ shape }) => shape === 'number');
   const balance = findFullest('balance');
-  const debit = findFullest('debit');
-  const credit = findFullest('credit');
-  const namedAmounts = AMOUNT_KINDS.flatMap(findColumns).filter((column) => column.shape === 'number');
-  const fullestCount = Math.max(...namedAmounts.map(countNonZero));
-  const fullAmounts = namedAmounts.filter((column) => countNonZero(column) > fullestCount / 2);
-  // Of equal names such as "Valor (US$)" and "Valor (R$)", the balance picks one; otherwise the fullest does.
-  const bestKind = fullAmounts[0] && classifyNumberHeader(fullAmounts[0].headerText);
-  const amount =
-    findBest(
-      fullAmounts.filter((column) => classifyNumberHeader(column.headerText) === bestKind),
-      (column) =>
-        countNonZero(column) + (balance ? countBalanceSteps(getValues(column), getValues(balance)) : 0),
-    ) ?? namedAmounts[0];
-  const pairCount = (debit ? countNonZero(debit) : 0) + (credit ? countNonZero(credit) : 0);
-  const prefersAmount =
-    amount !== undefined &&
-    (pairCount < countNonZero(amount) / 2 ||
-      (hasNegativeAmount(amount) && bestKind !== 'transactionAmount' && countNonZero(amount) >= pairCount));
-
   const original = findFullest('original');
-  let result: AmountColumns;
-  if (pairCount > 0 && !prefersAmount) result = { debit, credit, balance };
-  else if (amount) result = { amount, balance };
-  else {
-    result = detectByValues(findColumns(undefined), balance);
-    if (!result.amount && !result.debit)
-      result.amount = original ?? findBest(findColumns('ignored').filter(countMoneyLike), countMoneyLike);
+
+  function detectMainColumns(): AmountColumns {
+    const amount = chooseAmountColumn(namedAmounts, balance);
+    const debit = findFullest('debit') ?? findCounterpart(findFullest('credit'), unnamedColumns);
+    const credit = findFullest('credit') ?? findCounterpart(debit, unnamedColumns);
+    const pairCount = (debit ? countNonZero(debit) : 0) + (credit ? countNonZero(credit) : 0);
+    if (amount && (pairCount === 0 || prefersSingleAmount(amount, pairCount))) return { amount, balance };
+    if (pairCount > 0) return { debit, credit, balance };
+    const detected = detectByValues(unnamedColumns, balance);
+    if (detected.amount || detected.debit) return detected;
+    return {
+      amount: original ?? findBest(findColumns('ignored').filter(countMoneyLike), countMoneyLike),
+      balance,
+    };
   }
 
+  const mainColumns = detectMainColumns();
+  const { amount } = mainColumns;
+  // Beside "Amount (EUR)", a plain "Amount" is in the currency of the purchase.
+  const plainAmounts = amount && namesCurrency(amount) ? namedAmounts : [];
   const fee = findFullest('fee');
   return {
-    ...result,
-    originalAmount: [original, ...findColumns('transactionAmount')].find(
-      (column) => column && column !== result.amount,
+    ...mainColumns,
+    originalAmount: [original, ...findColumns('transactionAmount'), ...plainAmounts].find(
+      (column) => column && column !== amount,
     ),
-    fee: fee && isSeparateFee(fee, result) ? fee : undefined,
+    fee: fee && isSeparateFee(fee, mainColumns) ? fee : undefined,
     mcc: findFullest('mcc') ?? columns.find(holdsMerchantCodes),
   };
 }

@@ -1,26 +1,14 @@
 import { findCurrencyCandidates } from '@tallyroll/common/currencySymbols';
 
 import type { AmountColumns } from './detectAmountColumns';
+import { findCurrencySymbols } from './findCurrencySymbols';
 import { classifyCurrencyHeader } from './headerKeywords';
 import type { ColumnProfile } from './profileColumns';
 import { findMostCommon } from './statistics';
 
-const SYMBOL_OR_WORD_PATTERN = /[A-Za-zÀ-žА-яЄІЇєії]{3,}|[A-Z]{0,2}\$|[€£₴₽¥₹₩₺₸₪]/g;
-/** ISO codes that are also words or names, and the currency words with another common meaning. */
-const HOMONYMS = new Set(
-  'ALL TOP TRY CUP MAD GEL SOS BOB BAM PEN RON MOP DOP PESO LEI YEN STERLING FRANKEN SOLES'.split(' '),
-);
-
 export interface CurrencyColumns {
   currency?: ColumnProfile;
   originalCurrency?: ColumnProfile;
-}
-
-/** Returns the currency symbols, codes and words in free text. */
-function findSymbols(text: string): string[] {
-  return (text.match(SYMBOL_OR_WORD_PATTERN) ?? []).filter(
-    (token) => !HOMONYMS.has(token.toUpperCase()) && findCurrencyCandidates(token).length > 0,
-  );
 }
 
 /** Picks from the meanings of `symbol`: a bare "$" is the account's dollar or peso. */
@@ -30,7 +18,7 @@ export function resolveCurrency(symbol: string, accountCurrency: string | null):
 }
 
 function findNameSymbols({ amount, debit, credit }: AmountColumns): string[] {
-  return [amount, debit, credit].flatMap((column) => findSymbols(column?.name ?? ''));
+  return [amount, debit, credit].flatMap((column) => findCurrencySymbols(column?.name ?? ''));
 }
 
 export function detectCurrencyColumns(
@@ -88,8 +76,8 @@ export function detectCurrency(
     currencyColumn?.filledTexts ?? [],
     [amount, debit, credit].flatMap(getCellSymbols),
     findNameSymbols(amountColumns),
-    [...getCellSymbols(balance), ...findSymbols(balance?.name ?? '')],
-    titleRows.flat().flatMap(findSymbols),
+    [...getCellSymbols(balance), ...findCurrencySymbols(balance?.name ?? '')],
+    titleRows.flat().flatMap(findCurrencySymbols),
   ]
     .map(findMostCommon)
     .filter((symbol) => symbol !== undefined);

@@ -3,7 +3,7 @@ import { suggestMerchantCategory } from '@tallyroll/common/categorization/sugges
 import { toKeywordText } from '../keywords';
 import { countBalanceSteps, getValues, negateValues } from './balances';
 import { type AmountColumns, hasNegativeAmount } from './detectAmountColumns';
-import { isCardHeader, isDirectionHeader } from './headerKeywords';
+import { classifyTextHeader, isBankAccountHeader, isCardHeader, isDirectionHeader } from './headerKeywords';
 import type { ColumnProfile } from './profileColumns';
 import { countMatches } from './statistics';
 import { readDirection } from '../parsing/createAmountReader';
@@ -11,6 +11,8 @@ import { hasCreditKeyword, hasPurchaseKeyword, hasTransferKeyword } from '../par
 
 const MIN_MARKED_SHARE = 0.7;
 const MAX_DIRECTION_VALUE_COUNT = 12;
+const MAX_MARK_WORD_COUNT = 2;
+const DESCRIPTION_KINDS = new Set<string | undefined>(['party', 'payee', 'payer', 'description']);
 /** With this many negative amounts, and more than positive ones, a file needs no further evidence. */
 const DECISIVE_NEGATIVE_COUNT = 10;
 /** Most rows of any statement are spending, so a positive row that nothing explains is weak evidence. */
@@ -25,12 +27,16 @@ export function detectDirectionColumn(
 ): ColumnProfile | undefined {
   if (!amount || hasNegativeAmount(amount)) return undefined;
   return profiles.find(({ index, shape, headerText }) => {
-    if (shape !== 'text' && shape !== 'empty') return false;
+    if ((shape !== 'text' && shape !== 'empty') || DESCRIPTION_KINDS.has(classifyTextHeader(headerText)))
+      return false;
     const cells = rawRows.map((row) => row[index]?.trim() ?? '').filter(Boolean);
     if (cells.length === 0 || new Set(cells).size > MAX_DIRECTION_VALUE_COUNT) return false;
-    const directions = cells.map(readDirection);
-    if (countMatches(directions, Boolean) < cells.length * MIN_MARKED_SHARE) return false;
-    if (directions.includes(1) && directions.includes(-1)) return true;
+    const directions = cells.map((cell) =>
+      cell.split(' ').length > MAX_MARK_WORD_COUNT ? 0 : readDirection(cell),
+    );
+    const markedShare = countMatches(directions, Boolean) / cells.length;
+    if (directions.includes(1) && directions.includes(-1)) return markedShare >= MIN_MARKED_SHARE;
+    if (markedShare < 1) return false;
     const isUnnamedMark = headerText.trim() === '' && index === amount.index + 1 && shape === 'text';
     return isUnnamedMark || (isDirectionHeader(headerText) && shape === 'text');
   });
@@ -64,7 +70,8 @@ export function detectSpendingPositive(
   const signs = new Set(amount.amounts.filter((cell) => cell?.value).map((cell) => cell!.sign));
   if (hasMarks || (signs.has(1) && signs.has(0) && !signs.has(-1))) return false;
 
-  const isCard = headingTexts.some((text) => isCardHeader(toKeywordText(text)));
+  const keywordHeadings = headingTexts.map(toKeywordText);
+  const isCard = keywordHeadings.some(isCardHeader);
   const rowScores = values.map((value, rowIndex) =>
     value
       ? scoreRow(
@@ -75,12 +82,15 @@ export function detectSpendingPositive(
       : 0,
   );
   const score = rowScores.reduce((sum, rowScore) => sum + rowScore, Number(isCard));
-  if (!balance || balance.shape === 'empty' || isCard) return score >= MIN_SPENDING_POSITIVE_SCORE;
+  const hasEvidence = (sign: number) =>
+    rowScores.some((rowScore, rowIndex) => rowScore > 0 && Math.sign(values[rowIndex]!) === sign);
+  const suggestsCard = score >= MIN_SPENDING_POSITIVE_SCORE && hasEvidence(1);
+  const hasBalance = balance?.shape === 'number';
+  if (isCard || (!hasBalance && !keywordHeadings.some(isBankAccountHeader))) return suggestsCard;
 
-  // A balance that rises with the amounts is a bank account's, unless it is a debt: then payments are negative.
-  const risingCount = countBalanceSteps(values, getValues(balance));
-  const fallingCount = countBalanceSteps(negateValues(values), getValues(balance));
-  if (fallingCount > risingCount + 1) return true;
-  const hasNegativeCredit = rowScores.some((rowScore, rowIndex) => rowScore > 0 && values[rowIndex]! < 0);
-  return score >= MIN_SPENDING_POSITIVE_SCORE && (hasNegativeCredit || fallingCount > risingCount);
+  // A bank account needs more: a balance that falls with the amounts, or payments received that are negative.
+  const balances = hasBalance ? getValues(balance) : [];
+  const fallingMargin =
+    countBalanceSteps(negateValues(values), balances) - countBalanceSteps(values, balances);
+  return fallingMargin > 1 || (suggestsCard && (fallingMargin > 0 || hasEvidence(-1)));
 }

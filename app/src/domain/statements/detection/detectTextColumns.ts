@@ -10,7 +10,8 @@ import { classifyTextHeader } from './headerKeywords';
 import type { ColumnProfile } from './profileColumns';
 import { countMatches, findBest } from './statistics';
 
-const RANK_BY_TEXT_KIND = { party: 0, payee: 0, payer: 0, description: 1, detail: 2, unknown: 3, type: 4 };
+/** A payer column without a payee column can name the holder, so it follows the description. */
+const RANK_BY_TEXT_KIND = { party: 0, payee: 0, description: 1, payer: 2, detail: 2, unknown: 3, type: 4 };
 const WORD_PATTERN = /(?:^|[^\d_])[A-Za-zÀ-žА-яЄІЇєії]{3}/;
 /** One token of letters and digits, such as a transaction id or an IBAN. */
 const IDENTIFIER_PATTERN = /^(?=.*\d.*\d.*\d)[\w*-]+$/;
@@ -127,7 +128,10 @@ export function detectTextColumns(profiles: readonly ColumnProfile[]): TextColum
     descriptionColumns: descriptionColumns.map(({ index }) => index),
     partyColumns,
     status,
-    type: findBest(findColumns('type'), (column) => -measureVariety(column) || -Infinity),
+    type: findBest(
+      findColumns('type').filter((column) => !isConstant(column)),
+      (column) => -measureVariety(column) || -Infinity,
+    ),
     category: findBest(findColumns('category'), measureVariety),
   };
 }

@@ -188,6 +188,12 @@ export const isDirectionHeader = createMatcher(
   sinal, natureza, type, typ, tipo, тип, направление, напрям*`,
 );
 
+/** Names that credit card statements do not have. */
+export const isBankAccountHeader = createMatcher(
+  `*iban, bic, sort code, counterparty, counter party, payer, verwendungszweck, auftraggeber*, value date, dateval,
+  date de valeur, fecha valor, data valuta, контрагент*, плательщик*, платник*`,
+);
+
 /** Names that only credit card statements have. */
 export const isCardHeader = createMatcher(
   `card member, cardmember, cardholder, card holder, purchased by, appears on, karteninhaber, parcela, cuota*,

@@ -7,6 +7,7 @@ const hasWithdrawalKeyword = createMatcher(
   ^lnk, bargeld, bargeldaus*, bargeldab*, bargeldbezug, barauszahlung, barabhebung, barbehebung, barbezug,
   *geldautomat*, gaa, ga nr*, bankomat, bankomatbehebung, bezug bancomat, bezug * bancomat,
   bancomat bezug, bancomatbezug, postomat,
+  ^automat,
   retrait, retraits, ret dab, cajero*, retirada de efectivo, retirada efectivo, retiro de efectivo,
   retiro efectivo, retiro en efectivo, disposición de efectivo, disposición efectivo, disp efectivo,
   reintegro efectivo, ^reintegro, extracción, saque, saques, caixa eletrônico, banco24*, banco 24*, levantamento,
@@ -22,26 +23,30 @@ const WITHDRAWAL_STEMS = splitPhrases(
 
 /** A fee for a withdrawal is spending, and ATM is also the transit operator of Milan and of Barcelona. */
 const hasExclusionKeyword = createMatcher(
-  `fee, fees, surcharge, charge, interest, *gebühr*, *entgelt*, frais, commission*, comisión, com, tarifa, tar, juros,
+  `fee, fees, surcharge, charge, interest, *gebühr*, *entgelt*, frais, commission*, comisión, ^com, tarifa, ^tar, juros,
   iof, комисси*, комісі*, atm milano, milano atm, atm mobilitat, azienda trasporti, pagamento pos`,
 );
 
 const isWithdrawalType = createMatcher(
-  `^cash$, ^cpt$, ^c l$, ^bargeld$, ^espèces$, ^efectivo$, ^dinheiro$, ^contanti$, ^наличные$, ^готівка$`,
+  `^cash$, ^cpt$, ^c l$, ^bargeld$, ^espèces$, ^efectivo$, ^dinheiro$, ^contanti$, ^наличные$, ^готівка$,
+  ^снятие$, ^зняття$`,
 );
 
+/** A withdrawal can mention its fee: "no fee", "mit Kundenentgelt", "comisión 0,00". */
+const FEE_REMARK_PATTERN =
+  / (?:no|without|mit|inkl|ohne|sans|sin|sem|senza|без) \S+| \S+(?: eur)? 0 00(?= )/g;
+
+export function isExcludedFromCash(description: string): boolean {
+  return hasExclusionKeyword(toKeywordText(description).replace(FEE_REMARK_PATTERN, ''));
+}
+
 function describesCashWithdrawal(text: string): boolean {
-  const keywordText = toKeywordText(text);
-  return hasWithdrawalKeyword(keywordText) && !hasExclusionKeyword(keywordText);
+  return hasWithdrawalKeyword(toKeywordText(text)) && !isExcludedFromCash(text);
 }
 
 /** For the bank's own type or category, where the bare word "Cash" is enough. */
 export function isCashWithdrawalType(type: string): boolean {
   return isWithdrawalType(toKeywordText(type)) || describesCashWithdrawal(type);
-}
-
-export function describesWithdrawalFee(description: string): boolean {
-  return hasExclusionKeyword(toKeywordText(description));
 }
 
 /** Returns the rows whose description contains a stem. One native search per stem beats a pattern per row. */

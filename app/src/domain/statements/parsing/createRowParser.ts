@@ -11,7 +11,7 @@ import {
   type StatementLayout,
   type UnparseableRow,
 } from '../types';
-import { describesWithdrawalFee, isCashWithdrawalType } from './cashWithdrawals';
+import { isExcludedFromCash, isCashWithdrawalType } from './cashWithdrawals';
 import { cleanCell, collapseWhitespace } from './cellText';
 import { createDateReader } from './createDateReader';
 import { type CellError, createMoneyReader } from './createMoneyReader';
@@ -87,7 +87,7 @@ export function createRowParser(
       (merchantCode !== null && isCashWithdrawalMcc(merchantCode)) ||
       (type >= 0 && isCashType(cells[type] ?? '')) ||
       (category >= 0 && isCashType(cells[category] ?? ''));
-    return isMarkedByBank && !describesWithdrawalFee(description);
+    return isMarkedByBank && !isExcludedFromCash(description);
   }
 
   /** Finds an amount that an unquoted comma has split in two, which makes the row longer than its header. */

@@ -53,7 +53,9 @@ export const BALANCE_PHRASES = `opening balance, closing balance, beginning bala
   saldo total, saldo disponi*, saldo em, saldo al, saldo a, saldo iniziale, saldo contabile, saldo precedente,
   saldo parcial, saldo bloq*, saldo per, saldovortrag, sdo cta, sdo anterior, solde$, solde au, solde initial, solde final,
   solde précédent, solde créditeur, solde débiteur, ancien solde, nouveau solde, входящий остаток,
-  исходящий остаток, остаток на, вхідний залишок, вихідний залишок, залишок на, итого, оборот*, разом$, всього`;
+  исходящий остаток, остаток на, вхідний залишок, вихідний залишок, залишок на, итого, оборот*, разом$, всього,
+  остаток$, залишок$, saldo ant, saldo de abertura, saldo de apertura, solde début, solde fin, total des,
+  total debits, total credits, totale movimenti, summe$`;
 
 /** For rows that are not transactions anyway, since they lack a date or an amount. */
 export const hasSummaryKeyword = createMatcher(
