@@ -50,7 +50,7 @@ test('import review', async ({ app, page, capture, t }) => {
   await capture('import-review-consent');
   await app.pressButton(t('importReview.consent.decline'));
   await capture('import-review-new');
-  await app.getButton(t('importReview.showDetails', { merchant: 'Lindwerk' })).scrollIntoViewIfNeeded();
+  await app.getButton('Trattoria Roma').evaluate((element) => element.scrollIntoView({ block: 'start' }));
   await capture('import-review-suggestion');
 
   await openSection('duplicate');
@@ -66,10 +66,16 @@ test('import review', async ({ app, page, capture, t }) => {
   await app.pressButton(t('common.close'));
 
   await openSection('new');
-  await app.pressButton(t('importReview.showDetails', { merchant: 'Coffee Fellows' }));
+  await app
+    .getButton(t('importReview.showDetails', { merchant: 'Coffee Fellows' }))
+    .first()
+    .click();
   await capture('import-review-details-new');
   await app.pressButton(t('common.close'));
-  await app.pressButton(`${t('common.category')}: ${t('common.categories.eatingOut')}`);
+  await app
+    .getButton(`${t('common.category')}: ${t('common.categories.eatingOut')}`)
+    .first()
+    .click();
   await app.selectOption(t('common.categories.groceries'));
   await capture('import-review-merchant-offer');
   await app.pressButton(t('importReview.merchantOffer.accept'));

@@ -6,7 +6,7 @@ import { forEachInChunks } from './forEachInChunks';
 import { matchRows } from './matchRows';
 import type { ImportReview, ReviewContext, ReviewRow, RowGroup } from './types';
 import { type DateRange, getDayNumber } from '../calendar/calendarDates';
-import type { Transaction } from '../ledger/transaction';
+import { listTransactions } from '../ledger/ledger';
 import { type ChunkedTask, scaleProgress } from '../runInChunks';
 import { memoize } from '../statements/memoize';
 import type { ParsedRow } from '../statements/types';
@@ -55,7 +55,7 @@ export function* buildReview(
 
   yield* scaleProgress(forEachInChunks(parsedRows, addRow), 0, 0.45);
   const period = getPeriod(parsedRows);
-  const transactions = ([] as Transaction[]).concat(...Object.values(ledger));
+  const transactions = listTransactions(ledger);
   if (period) yield* scaleProgress(matchRows(rows, period, transactions, context, readPayee), 0.45, 0.9);
   yield* scaleProgress(categorizeCredits(rows, transactions, readPayee), 0.9, 1);
 

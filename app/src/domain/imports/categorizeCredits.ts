@@ -85,9 +85,11 @@ export function* categorizeCredits(
     }
   }
 
+  // In the order oldest first, most purchases are already covered when they come.
+  const isNewestFirst = rows[0]!.dayNumber > rows.at(-1)!.dayNumber;
   yield* runInSequence([
-    forEachInChunks(transactions, collectSavedPurchase),
-    forEachInChunks(rows, collectImportedPurchase),
+    forEachInChunks([...transactions].reverse(), collectSavedPurchase),
+    forEachInChunks(isNewestFirst ? [...rows].reverse() : rows, collectImportedPurchase),
     forEachInChunks(credits, categorizeCredit),
   ]);
 }

@@ -8,7 +8,7 @@ import { getMerchantKey } from '../merchants/getMerchantKey';
 import { memoize } from '../statements/memoize';
 
 /** References, card numbers, dates and times: what differs between two payments to one merchant. */
-const VARIABLE_NUMBER_PATTERN = /\d\d(?:\d\d|[./:]\d\d)[\d./:]*/g;
+const VARIABLE_NUMBER_PATTERN = /\d\d[\d./:-]\d[\d./:T-]*/g;
 const NUMBER_PLACEHOLDER = '0000';
 
 /** What a bank description says, whatever the amount of its row. */

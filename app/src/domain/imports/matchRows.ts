@@ -1,25 +1,17 @@
 import type { PayeeReader } from './createPayeeReader';
 import { forEachInChunks, runInSequence } from './forEachInChunks';
 import { MAX_SETTLEMENT_DELAY_DAYS, matchStatementRows, type SavedRow } from './matchStatementRows';
-import { type Candidate, runMatchPass } from './runMatchPass';
+import { type LinkSuggestion, matchPurchases } from './matchPurchases';
+import { assignMatch, type Candidate, runMatchPass } from './runMatchPass';
 import type { ReviewContext, ReviewRow } from './types';
 import { type DateRange, getDayNumber, shiftDate } from '../calendar/calendarDates';
 import { findOrigin, type Origin, type Transaction } from '../ledger/transaction';
-import {
-  BOOKING_DELAYS,
-  classifyLink,
-  isCashAccount,
-  isLinkable,
-  type LinkKind,
-  type PurchaseRecord,
-  toPurchaseRecord,
-} from '../matching/classifyLink';
+import { isLinkable } from '../matching/classifyLink';
 import { isSimilarMerchant } from '../merchants/isSimilarMerchant';
 import type { ChunkedTask } from '../runInChunks';
 import { memoize } from '../statements/memoize';
 
 const TRANSFER_DAY_OFFSETS = [0, 1, -1, 2, -2, 3, -3];
-const ANY_KEY = 0;
 
 interface Candidates {
   savedRows: SavedRow[];
@@ -64,51 +56,8 @@ function createCandidateCollector(candidates: Candidates, accountId: string, per
   };
 }
 
-function* matchPurchases(
-  kind: LinkKind,
-  rows: readonly ReviewRow[],
-  purchases: readonly Candidate[],
-  { accountId, accounts, getBaseAmount }: ReviewContext,
-  isSimilar: typeof isSimilarMerchant,
-): ChunkedTask<void> {
-  if (purchases.length === 0) return;
-  const isCash = isCashAccount(accounts, accountId);
-
-  function classify({ parsed, merchant }: ReviewRow, { transaction }: Candidate) {
-    if (parsed.isCashWithdrawal && kind === 'suggestion') return undefined;
-    const { originalAmount, originalCurrency } = parsed;
-    const amounts: PurchaseRecord['amounts'] = [parsed];
-    if (originalAmount && originalCurrency)
-      amounts.push({ amount: originalAmount, currency: originalCurrency });
-    const baseAmount = parsed.currency === transaction.currency ? null : getBaseAmount(parsed);
-    const record = { merchant, amounts, baseAmount, isCashAccount: isCash };
-    return classifyLink(record, toPurchaseRecord(transaction, accounts), isSimilar) === kind
-      ? kind
-      : undefined;
-  }
-
-  const pass = { candidates: purchases, dayOffsets: BOOKING_DELAYS, classify };
-  const getCandidateKey = ({ transaction }: Candidate) => transaction.amount;
-  const currencies = [...new Set(rows.map(({ parsed }) => parsed.currency))];
-  yield* runInSequence([
-    runMatchPass(rows, { ...pass, getCandidateKey, getRowKey: ({ parsed }) => parsed.amount }),
-    runMatchPass(
-      rows.filter(({ parsed }) => parsed.originalAmount),
-      {
-        ...pass,
-        getCandidateKey,
-        getRowKey: ({ parsed }) => parsed.originalAmount!,
-      },
-    ),
-    // No amount is a key across currencies, so a row meets every purchase of the day in another currency.
-    ...currencies.map((currency) =>
-      runMatchPass(rows, {
-        ...pass,
-        getCandidateKey: ({ transaction }) => (transaction.currency === currency ? undefined : ANY_KEY),
-        getRowKey: ({ parsed }) => (parsed.currency === currency ? ANY_KEY : undefined),
-      }),
-    ),
-  ]);
+function applySuggestion({ row, candidate }: LinkSuggestion): void {
+  if (!row.match && !candidate.isMatched) assignMatch(row, candidate, 'suggestion');
 }
 
 /** Sets `match` on each row that relates to one of `transactions`. Earlier steps take precedence. */
@@ -120,6 +69,7 @@ export function matchRows(
   readPayee: PayeeReader,
 ): ChunkedTask<void> {
   const candidates: Candidates = { savedRows: [], purchases: [], transferSides: [] };
+  const suggestions: LinkSuggestion[] = [];
   const getComparer = memoize((left) => memoize((right) => isSimilarMerchant(left, right)));
   const isSimilar = (left: string, right: string) => getComparer(left)(right);
 
@@ -127,7 +77,7 @@ export function matchRows(
   return runInSequence([
     forEachInChunks(transactions, createCandidateCollector(candidates, context.accountId, period)),
     matchStatementRows(rows, candidates.savedRows, { readPayee, isSimilarMerchant: isSimilar }),
-    matchPurchases('link', rows, candidates.purchases, context, isSimilar),
+    matchPurchases(rows, candidates.purchases, suggestions, context, isSimilar),
     runMatchPass(rows, {
       candidates: candidates.transferSides,
       getCandidateKey: ({ transaction }) => -transaction.amount || undefined,
@@ -136,6 +86,6 @@ export function matchRows(
       classify: ({ parsed }, { transaction }) =>
         parsed.currency === transaction.currency ? 'transfer' : undefined,
     }),
-    matchPurchases('suggestion', rows, candidates.purchases, context, isSimilar),
+    forEachInChunks(suggestions, applySuggestion),
   ]);
 }

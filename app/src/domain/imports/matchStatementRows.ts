@@ -9,6 +9,7 @@ export const MAX_SETTLEMENT_DELAY_DAYS = 14;
 /** A tip or a final exchange rate changes a pending amount by less than this share. */
 const USUAL_SETTLEMENT_CHANGE = 0.3;
 const SETTLEMENT_DELAYS = Array.from({ length: MAX_SETTLEMENT_DELAY_DAYS + 1 }, (_, days) => days);
+const DUPLICATE_DAY_OFFSETS = [0, 1, -1];
 const ANY_KEY = 0;
 
 /** A row of an earlier import into the same account. */
@@ -21,33 +22,42 @@ interface Comparers {
   isSimilarMerchant(left: string, right: string): boolean;
 }
 
-function createDuplicatePasses(candidates: SavedRow[], rows: readonly ReviewRow[], { readPayee }: Comparers) {
+/** Returns the saved rows whose amount occurs in `rows` within a day. Comparing texts is far slower. */
+function filterByAmount(savedRows: SavedRow[], rows: readonly ReviewRow[]): SavedRow[] {
+  const amountsByDay = new Map<number, Set<number>>();
+  for (const { dayNumber, parsed } of rows) {
+    const amounts = amountsByDay.get(dayNumber);
+    if (amounts) amounts.add(parsed.amount);
+    else amountsByDay.set(dayNumber, new Set([parsed.amount]));
+  }
+  return savedRows.filter(({ dayNumber, origin }) =>
+    DUPLICATE_DAY_OFFSETS.some((dayOffset) => amountsByDay.get(dayNumber + dayOffset)?.has(origin.amount)),
+  );
+}
+
+function createDuplicatePasses(savedRows: SavedRow[], rows: readonly ReviewRow[], { readPayee }: Comparers) {
+  const candidates = filterByAmount(savedRows, rows);
   const classify: MatchPass<SavedRow>['classify'] = ({ parsed }, { origin }) =>
     parsed.currency === origin.currency && parsed.isPending === Boolean(origin.isPending)
       ? 'duplicate'
       : undefined;
 
-  /** Cleaning a saved description is slow, so it happens only for an amount that an unmatched row has. */
-  function* matchByMerchant(): ChunkedTask<void> {
-    const amounts = new Set(rows.filter(({ match }) => !match).map(({ parsed }) => parsed.amount));
-    yield* runMatchPass(rows, {
+  return [
+    runMatchPass(rows, {
       candidates,
-      getCandidateKey: ({ origin: { amount, description } }) =>
-        amounts.has(amount) ? `${amount} ${readPayee(description).merchantKey}` : undefined,
-      getRowKey: ({ parsed, merchantKey }) => `${parsed.amount} ${merchantKey}`,
-      dayOffsets: [0, 1, -1],
+      getCandidateKey: ({ origin }) => `${origin.amount} ${origin.description}`,
+      getRowKey: ({ parsed }) => `${parsed.amount} ${parsed.description}`,
+      dayOffsets: [0],
       classify,
-    });
-  }
-
-  const matchByDescription = runMatchPass(rows, {
-    candidates,
-    getCandidateKey: ({ origin }) => `${origin.amount} ${origin.description}`,
-    getRowKey: ({ parsed }) => `${parsed.amount} ${parsed.description}`,
-    dayOffsets: [0],
-    classify,
-  });
-  return [matchByDescription, matchByMerchant()];
+    }),
+    runMatchPass(rows, {
+      candidates,
+      getCandidateKey: ({ origin }) => `${origin.amount} ${readPayee(origin.description).merchantKey}`,
+      getRowKey: ({ parsed, merchantKey }) => `${parsed.amount} ${merchantKey}`,
+      dayOffsets: DUPLICATE_DAY_OFFSETS,
+      classify,
+    }),
+  ];
 }
 
 /** Pairs `rows` with `candidates` of the opposite pending state: equal amounts, then close ones, then any. */
@@ -57,7 +67,6 @@ function createSettlementPasses(
   rows: readonly ReviewRow[],
   { readPayee, isSimilarMerchant }: Comparers,
 ) {
-  if (rows.length === 0) return [];
   const direction = kind === 'settlement' ? 1 : -1;
   return [0, USUAL_SETTLEMENT_CHANGE, Infinity].map((maxChange) =>
     runMatchPass(rows, {

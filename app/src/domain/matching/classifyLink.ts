@@ -3,7 +3,7 @@ import type { Transaction } from '../ledger/transaction';
 
 /** The days by which the bank's date may follow the purchase date, the likeliest first. */
 export const BOOKING_DELAYS = [0, 1, 2, 3, 4, 5, -1];
-const CONVERSION_TOLERANCE = 0.05;
+export const CONVERSION_TOLERANCE = 0.05;
 
 export type LinkKind = 'link' | 'suggestion';
 

@@ -59,18 +59,22 @@ export function splitTransaction(transaction: Transaction): Transaction[] {
   const { linkedParts, origins } = transaction;
   if (!linkedParts) return [transaction];
 
-  const { merchant, date, receipt } = transaction;
+  const { merchant, date, receipt, excludeReason } = transaction;
   const { accountId, amount, currency, manualRate, transferPair, pendingOrigin } = transaction;
   const parts = linkedParts.map((fields, index): Transaction => ({ ...fields, origins: [origins[index]!] }));
   const unedited = mergeParts(parts);
   const paymentPart = sortBySource(parts, PAYMENT_SOURCE_ORDER)[0];
   const purchasePart = sortBySource(parts, PURCHASE_SOURCE_ORDER)[0];
-  const sharedEdits = pickEdits(transaction, unedited, ['categoryId', 'note', 'excludeReason']);
+  // An exclusion that a transfer pair caused stays with the pair, so that undoing the pair lifts it.
+  const isPairExclusion = excludeReason === 'transfer' && transferPair?.wasExcluded === false;
+  const sharedEdits = pickEdits(transaction, unedited, ['categoryId', 'note']);
+  const exclusionEdit = pickEdits(transaction, unedited, ['excludeReason']);
   const isRateEdited = manualRate?.rate !== unedited.manualRate?.rate;
 
   return parts.map((part) => ({
     ...part,
     ...sharedEdits,
+    ...((part === paymentPart || !isPairExclusion) && exclusionEdit),
     ...(part === purchasePart && { merchant, date, receipt }),
     ...(part === paymentPart && { accountId, amount, currency, transferPair, pendingOrigin }),
     ...(isRateEdited && (part === paymentPart || part.currency === currency) && { manualRate }),

@@ -77,7 +77,9 @@ export const ReviewRowItem = memo(function ReviewRowItem({
   const reason = describeOutcome(row, outcome);
   const hasSuggestion = row.match?.kind === 'suggestion' && outcome !== 'exclude';
   const hasCategory = isTicked || (outcome === 'skip' && getRowGroup(row) === 'new');
-  const caption = joinDetails([!hasCategory && dateText, !hasSuggestion && reason]);
+  const isDateInReason =
+    row.match?.transaction.date === parsed.date && !parsed.isPending && outcome !== 'exclude';
+  const caption = joinDetails([!hasCategory && !isDateInReason && dateText, !hasSuggestion && reason]);
   const tickedAmountColor = parsed.amount > 0 ? 'primaryText' : 'text';
 
   return (

@@ -7,6 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectToday } from '../../store/runtime/runtimeSlice';
 
+const NO_BREAK_SPACE = '\u00a0';
 const COUNT_NAMES = ['addedCount', 'excludedCount', 'linkedCount', 'replacedCount'] as const;
 
 export function joinDetails(details: readonly (string | false | undefined)[]): string {
@@ -21,7 +22,7 @@ export function useReviewFormat() {
 
   return useMemo(() => {
     const formatDay = (date: string) =>
-      format.formatDate(date, date.startsWith(currentYear) ? 'day' : 'full');
+      format.formatDate(date, date.startsWith(currentYear) ? 'day' : 'full').replaceAll(' ', NO_BREAK_SPACE);
     return {
       ...format,
       formatDay,
