@@ -18,6 +18,7 @@ import { buildLayout } from './lines/buildLayout';
 import type { ReceiptLine } from './lines/ReceiptLine';
 import { toTextLine } from './lines/textLine';
 import { detectLocale } from './locale/detectLocale';
+import { fillMissingAmount } from './solver/fillMissingAmount';
 import type { Role } from './solver/Reading';
 import { repairDigit } from './solver/repairDigit';
 import { type Solution, solveReceipt } from './solver/solveReceipt';
@@ -103,7 +104,7 @@ export function parseReceipt(
   const locale = detectLocale(textLines.map(({ text }) => text));
   const layout = buildLayout(textLines, locale);
   const { lines, fractionLength } = layout;
-  const solution = repairDigit(solveReceipt({ ...layout, country: locale.country }));
+  const solution = fillMissingAmount(repairDigit(solveReceipt(layout, locale.country)), lines);
   const date = findDate(lines, locale, today);
   if (!isReceipt(lines, solution, date.value !== null)) return null;
 
@@ -114,7 +115,12 @@ export function parseReceipt(
     items[0]?.step.line.index ?? totalIndex,
     items[0]?.nameLines[0]?.index ?? totalIndex,
   );
-  const store = findStore(lines, { first: firstItemIndex, last: totalIndex }, locale, merchantIndex);
+  const store = findStore(
+    lines,
+    { firstIndex: firstItemIndex, lastIndex: totalIndex },
+    locale,
+    merchantIndex,
+  );
   const storeCategory = store.category ?? inferStoreCategory(items.map(getItemName));
 
   const sign = isUnsignedRefund(lines, solution, firstItemIndex) ? -1 : 1;

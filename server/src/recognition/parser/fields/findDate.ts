@@ -18,7 +18,7 @@ interface PrintedDate extends TextRange {
 
 const EARLIEST_YEAR = 1995;
 /** A date may be followed by its time without a space. */
-const END = String.raw`(?=\d\d:\d\d|\D|$)`;
+const END = String.raw`(?=\d\d:\d\d|(?!:\d)\D|$)`;
 const YEAR = String.raw`(?:19|20)\d\d|\d\d`;
 const SEPARATOR = String.raw` ?[./,-] ?| `;
 const NUMERIC_PATTERN = new RegExp(
@@ -32,11 +32,11 @@ const DAMAGED_PATTERN = new RegExp(
   'g',
 );
 const DAY_MONTH_NAME_PATTERN = new RegExp(
-  String.raw`(?<!\d)(\d\d?)(?:st|nd|rd|th|er)?[\s./-]*(?:de )?(\p{L}{3,10})[\s.,/'-]*(?:del? )?(${YEAR})${END}(?!:)`,
+  String.raw`(?<!\d)(\d\d?)(?:st|nd|rd|th|er)?[\s./-]*(?:de )?(\p{L}{3,10})[\s.,/'-]*(?:del? )?(${YEAR})${END}(?![.,:]\d)`,
   'giu',
 );
 const MONTH_NAME_DAY_PATTERN = new RegExp(
-  String.raw`(\p{L}{3,10})[\s./-]*(\d\d?)(?:st|nd|rd|th)?[\s.,/'’-]+(${YEAR})${END}(?!:)`,
+  String.raw`(\p{L}{3,10})[\s./-]*(\d\d?)(?:st|nd|rd|th)?[\s.,/'’-]+(${YEAR})${END}(?![.,:]\d)`,
   'giu',
 );
 const TIME_PATTERN = /(?:[01]?\d|2[0-3]) ?[:hH] ?[0-5]\d|\d ?[ap]m\b/i;
@@ -45,7 +45,9 @@ const MISREAD_DIGIT_PATTERN =
 
 const UNUSUAL_ORDER_LIKELIHOOD = 0.15;
 const DOUBTFUL_ORDER_LIKELIHOOD = 0.7;
+const UNUSUAL_ORDER_WEIGHT = 0.6;
 const MIN_SCORE = 0.25;
+const MAX_CONFIDENCE = 0.98;
 
 function getOrderLikelihoods(
   { country, isDateOrderCertain }: ReceiptLocale,
@@ -143,42 +145,69 @@ function weighContext(line: ReceiptLine, date: PrintedDate, nextLine?: ReceiptLi
   return 1 + timeWeight + (nearestLabel ? 1 : 0);
 }
 
+/** The support that one printed date gives to each calendar date that it can mean. */
+interface Ballot {
+  scoreByDate: Map<string, number>;
+  /** The probability that the digits are a well-read purchase date. */
+  certainty: number;
+}
+
+function createBallot(
+  printedDate: PrintedDate,
+  line: ReceiptLine,
+  contextWeight: number,
+  latestDate: string,
+): Ballot {
+  const readings = printedDate.readings
+    .flatMap((reading) => {
+      const date = toCalendarDate(reading);
+      return date !== null && date <= latestDate ? { date, likelihood: reading.likelihood } : [];
+    })
+    // Where two orders give one date, the likelier comes last and is kept.
+    .sort((left, right) => left.likelihood - right.likelihood);
+  const bestLikelihood = readings.at(-1)?.likelihood ?? 0;
+  // A date that fits only an order unusual for the country is as likely to be misread.
+  const orderWeight = bestLikelihood >= DOUBTFUL_ORDER_LIKELIHOOD ? 1 : UNUSUAL_ORDER_WEIGHT;
+  const digitConfidence = getDigitConfidence(line, printedDate);
+  const weight = printedDate.formatWeight * contextWeight;
+  const score = (weight * orderWeight * (1 + digitConfidence)) / 2;
+  return {
+    scoreByDate: new Map(
+      readings.map(({ date, likelihood }) => [date, (score * likelihood) / bestLikelihood]),
+    ),
+    certainty: Math.min(1, 0.45 + weight / 2) * Math.min(1, 0.1 + digitConfidence) * orderWeight,
+  };
+}
+
+function countVotes(ballots: Ballot[], date: string): number {
+  return ballots.reduce((sum, { scoreByDate }) => sum + (scoreByDate.get(date) ?? 0), 0);
+}
+
 /** Finds the purchase date. Every printed date votes for the calendar dates that it can mean. */
 export function findDate(lines: ReceiptLine[], locale: ReceiptLocale, today: string): Field {
   // The phone's time zone can be a day ahead of the server's.
   const latestDate = lightFormat(addDays(parseISO(today), 1), 'yyyy-MM-dd');
-  const votesByDate = new Map<string, { score: number; doubt: number }>();
-  for (const line of lines) {
-    for (const printedDate of findPrintedDates(line.text, locale)) {
-      const readings = printedDate.readings
-        .map((reading) => ({ date: toCalendarDate(reading), likelihood: reading.likelihood }))
-        .filter(({ date }) => date !== null && date <= latestDate);
-      const bestLikelihood = Math.max(...readings.map(({ likelihood }) => likelihood));
-      const digitConfidence = getDigitConfidence(line, printedDate);
-      const weight = printedDate.formatWeight * weighContext(line, printedDate, lines[line.index + 1]);
-      // Where two orders give one date, the likelier comes last and is kept.
-      for (const [date, likelihood] of new Map(
-        readings
-          .sort((left, right) => left.likelihood - right.likelihood)
-          .map((reading) => [reading.date!, reading.likelihood]),
-      )) {
-        const votes = votesByDate.get(date) ?? { score: 0, doubt: 1 };
-        const isExpectedOrder = bestLikelihood >= DOUBTFUL_ORDER_LIKELIHOOD;
-        const certainty =
-          Math.min(1, 0.45 + weight / 2) * Math.min(1, 0.2 + digitConfidence) * (isExpectedOrder ? 1 : 0.65);
-        votesByDate.set(date, {
-          score:
-            votes.score +
-            weight *
-              (0.5 + digitConfidence / 2) *
-              (isExpectedOrder ? likelihood / bestLikelihood : 3 * likelihood),
-          doubt: votes.doubt * (1 - certainty),
-        });
-      }
-    }
-  }
-  const [best, second] = [...votesByDate].sort(([, left], [, right]) => right.score - left.score);
-  if (!best || best[1].score < MIN_SCORE) return UNREADABLE_FIELD;
-  const rivalShare = (second?.[1].score ?? 0) / best[1].score;
-  return { value: best[0], confidence: Math.min(0.98, 1 - best[1].doubt, 1.35 - rivalShare) };
+  const ballots = lines.flatMap((line) =>
+    findPrintedDates(line.text, locale).map((printedDate) =>
+      createBallot(printedDate, line, weighContext(line, printedDate, lines[line.index + 1]), latestDate),
+    ),
+  );
+  const dates = [...new Set(ballots.flatMap(({ scoreByDate }) => [...scoreByDate.keys()]))];
+  const ranking = dates
+    .map((date) => ({ date, score: countVotes(ballots, date) }))
+    .sort((left, right) => right.score - left.score);
+  const [best, ...rivals] = ranking;
+  if (!best || best.score < MIN_SCORE) return UNREADABLE_FIELD;
+
+  const supporters = ballots.filter(({ scoreByDate }) => scoreByDate.has(best.date));
+  const opponents = ballots.filter((ballot) => !supporters.includes(ballot));
+  // Two dates printed in different orders settle each other's order.
+  const rivalScores = rivals.map(({ date, score }) =>
+    supporters.every(({ scoreByDate }) => scoreByDate.has(date)) ? score : countVotes(opponents, date),
+  );
+  const doubt = supporters.reduce((product, { certainty }) => product * (1 - certainty), 1);
+  return {
+    value: best.date,
+    confidence: Math.min(MAX_CONFIDENCE, 1 - doubt, 1.35 - Math.max(0, ...rivalScores) / best.score),
+  };
 }

@@ -8,91 +8,162 @@ import { countLetters } from '../lines/textLine';
 import type { ReceiptLocale } from '../locale/detectLocale';
 import { toSkeleton } from '../vocabulary/skeleton';
 import { type Field, UNREADABLE_FIELD } from './Field';
-import { listNameCandidates, type NameCandidate } from './storeNameCandidates';
+import {
+  listFooterNames,
+  listHeaderNames,
+  type NameCandidate,
+  type PaperExtent,
+} from './storeNameCandidates';
 
 export interface StoreField extends Field {
   category: CategoryKey | null;
 }
 
-interface StoreCandidate {
-  name: string;
-  score: number;
-  category?: CategoryKey | null;
+/** The indexes of the first item's line and of the total's line. */
+export interface BodyRange {
+  firstIndex: number;
+  lastIndex: number;
 }
 
+interface StoreCandidate extends NameCandidate {
+  brand?: BrandMatch;
+}
+
+type BrandFinder = (text: string) => BrandMatch | null;
+
 const MAX_HEADER_LINE_COUNT = 14;
-const BRAND_SCORES = { exact: 4, partial: 2.5, fuzzy: 2 };
-const FOOTER_BRAND_SCORES = { exact: 3, partial: 1.5, fuzzy: 0 };
-const FOREIGN_BRAND_PENALTY = 2.5;
+const BRAND_REWARDS = { exact: 4, partial: 2.5, fuzzy: 2 };
+const MENTION_SCORES = { webAddress: 5, footerLine: 3, word: 1.6 };
+const FOREIGN_BRAND_PENALTY = 4.1;
+/** For a brand that matches by an alias or by very few letters, among other words. */
+const WEAK_MATCH_PENALTY = 2.6;
+const MAX_NAME_TO_BRAND_RATIO = 4.5;
 const REPETITION_REWARD = 1.2;
-const MIN_REPEATED_LENGTH = 4;
+const MAX_REPETITION_COUNT = 2;
+const MIN_DISTINCTIVE_LENGTH = 4;
 const MIN_SCORE = 0.5;
+/** Without an address or tax number in it, the header is probably cut off, and the name with it. */
+const PARTIAL_HEADER_PENALTY = 1.5;
+
 const WEB_ADDRESS_PATTERN =
   /(?:www\W{1,2}|@|\/\/)([a-z][a-z\d-]{2,})\.|\b([a-z][a-z\d-]{2,})\.(?:com?|[a-z]{2}\/)\b/i;
-/** Brands that a receipt names as its payment provider or social network. */
+const CAPITALIZED_WORD_PATTERN = /(?<!\p{L})\p{Lu}\p{L}{3,}/gu;
+/** Brands that a receipt names as its payment provider, till maker or social network. */
 const SERVICE_PATTERN =
   /visa|master|maestro|amex|american ?express|discover|paypal|bank|банк|banc|caixa|sparkasse|facebook|instagram|twitter|google|apple|mail|outlook|yahoo|toast|square|clover|payback|nalog/i;
 
-function countRepetitions(name: string, lineKeys: string[]): number {
-  const key = toSkeleton(name);
-  return key.length < MIN_REPEATED_LENGTH
-    ? 0
-    : Math.min(2, Math.max(0, lineKeys.filter((lineKey) => lineKey.includes(key)).length - 1));
+function measurePaper(lines: ReceiptLine[]): PaperExtent {
+  const amountLines = lines.filter((line) => line.isInPriceColumn && line.label.text !== '');
+  if (amountLines.length < 3) return { left: -Infinity, right: Infinity };
+  return {
+    left: Math.min(...amountLines.map(({ lefts, label }) => lefts[label.start]!)) - lines[0]!.height,
+    right: computeMedian(amountLines.map(({ rights }) => rights.at(-1)!)) + lines[0]!.height,
+  };
 }
 
 function isLocalBrand({ countryCodes }: BrandMatch, { country }: ReceiptLocale): boolean {
   return countryCodes.length === 0 || countryCodes.includes(country.code);
 }
 
-/** Finds the store: a known brand if the receipt names one, else the line of the header that looks most like a name. */
+function matchBrand(
+  { name, score }: NameCandidate,
+  findBrand: BrandFinder,
+  locale: ReceiptLocale,
+): StoreCandidate[] {
+  const brand = findBrand(name);
+  if (!brand) return [];
+  const [brandKey, nameKey] = [toSkeleton(brand.name), toSkeleton(name)];
+  const isWeak =
+    (brand.quality === 'partial' &&
+      (!nameKey.includes(brandKey.slice(0, 10)) ||
+        nameKey.length > MAX_NAME_TO_BRAND_RATIO * brandKey.length)) ||
+    (brandKey.length < MIN_DISTINCTIVE_LENGTH && /\d|#/.test(name));
+  const penalty =
+    (isLocalBrand(brand, locale) ? 0 : FOREIGN_BRAND_PENALTY) + (isWeak ? WEAK_MATCH_PENALTY : 0);
+  return [{ name: brand.name, brand, score: score + BRAND_REWARDS[brand.quality] - penalty }];
+}
+
+/** Finds brands in a web address, on a footer line of their own, or as a word such as an own label's. */
+function listMentionedBrands(
+  line: ReceiptLine,
+  isInFooter: boolean,
+  findBrand: BrandFinder,
+): StoreCandidate[] {
+  const toCandidates = (brand: BrandMatch | null, score: number) =>
+    brand ? [{ name: brand.name, brand, score }] : [];
+  const domain = WEB_ADDRESS_PATTERN.exec(line.text)?.slice(1).find(Boolean);
+  if (domain) return toCandidates(findBrand(domain), MENTION_SCORES.webAddress);
+  const lineBrand = isInFooter ? findBrand(line.text) : null;
+  if (lineBrand?.quality === 'exact' && countLetters(lineBrand.name) >= MIN_DISTINCTIVE_LENGTH)
+    return toCandidates(lineBrand, MENTION_SCORES.footerLine);
+  return [...line.text.matchAll(CAPITALIZED_WORD_PATTERN)]
+    .filter(({ index }) => !line.keywords.some(({ start, end }) => index >= start && index < end))
+    .map(([word]) => findBrand(word))
+    .filter(
+      (brand) =>
+        brand?.quality === 'exact' && brand.category === 'groceries' && brand.countryCodes.length > 0,
+    )
+    .flatMap((brand) => toCandidates(brand, line.isInPriceColumn ? 0 : MENTION_SCORES.word));
+}
+
+function countRepetitions(name: string, lineKeys: string[]): number {
+  const key = toSkeleton(name);
+  const lineCount =
+    key.length < MIN_DISTINCTIVE_LENGTH ? 0 : lineKeys.filter((lineKey) => lineKey.includes(key)).length;
+  return Math.min(MAX_REPETITION_COUNT, Math.max(0, lineCount - 1));
+}
+
+/** Finds the store: a known brand if the receipt names one, else the line that looks most like a name. */
 export function findStore(
   lines: ReceiptLine[],
-  itemRange: { first: number; last: number },
+  body: BodyRange,
   locale: ReceiptLocale,
   merchantIndex: MerchantIndex,
 ): StoreField {
-  const findBrand = (text: string) =>
+  const findBrand: BrandFinder = (text) =>
     SERVICE_PATTERN.test(text)
       ? null
       : merchantIndex.findBrand(text, { countryCode: locale.country.code, language: locale.languages[0] });
-  const lineKeys = lines.map(({ text }) => toSkeleton(text));
+  const paper = measurePaper(lines);
   const headerLines = lines
-    .slice(0, itemRange.first)
+    .slice(0, body.firstIndex)
     .filter(({ text }) => countLetters(text) > 1)
     .slice(0, MAX_HEADER_LINE_COUNT);
-  const nameCandidates = listNameCandidates(headerLines, computeMedian(lines.map(({ height }) => height)));
+  const otherLines = lines.filter(
+    (line) =>
+      !headerLines.includes(line) &&
+      !line.isInPriceColumn &&
+      (line.index < body.firstIndex || line.index > body.lastIndex || headerLines.length < 2),
+  );
+  const headerNames = listHeaderNames(headerLines, paper, computeMedian(lines.map(({ height }) => height)));
+  const names = [...headerNames, ...listFooterNames(otherLines, paper)];
+  const headerPenalty = headerLines.some(({ text }) => /\d\d/.test(text)) ? 0 : PARTIAL_HEADER_PENALTY;
+  const lineKeys = lines.map(({ text }) => toSkeleton(text));
 
-  const toBrandCandidate = ({ name, score }: NameCandidate): StoreCandidate[] => {
-    const brand = findBrand(name);
-    if (!brand) return [];
-    const penalty = isLocalBrand(brand, locale) ? 0 : FOREIGN_BRAND_PENALTY;
-    return [{ ...brand, score: score + BRAND_SCORES[brand.quality] - penalty }];
-  };
-  const toMentionedBrand = ({ text, index }: ReceiptLine): StoreCandidate[] => {
-    const domain = WEB_ADDRESS_PATTERN.exec(text)?.slice(1).find(Boolean);
-    const brand = domain ? findBrand(domain) : index > itemRange.last ? findBrand(text) : null;
-    if (!brand || !isLocalBrand(brand, locale)) return [];
-    return [{ ...brand, score: FOOTER_BRAND_SCORES[brand.quality] + (domain ? 2.5 : 0) }];
-  };
-
-  const candidates = [
-    ...nameCandidates.flatMap(toBrandCandidate),
-    ...lines.flatMap(toMentionedBrand),
-    ...nameCandidates,
-  ]
-    .map((candidate: StoreCandidate) => ({
+  const candidates: StoreCandidate[] = [
+    ...names.flatMap((name) => matchBrand(name, findBrand, locale)),
+    ...lines
+      .flatMap((line) => listMentionedBrands(line, line.index > body.lastIndex, findBrand))
+      .filter(({ brand }) => isLocalBrand(brand!, locale)),
+    ...names.map(({ name, score }) => ({ name, score: score - headerPenalty })),
+  ];
+  const [best] = candidates
+    .map((candidate) => ({
       ...candidate,
       score: candidate.score + REPETITION_REWARD * countRepetitions(candidate.name, lineKeys),
     }))
     .sort((left, right) => right.score - left.score);
-  const best = candidates[0];
-  const headerCategory = suggestMerchantCategory(
-    nameCandidates
-      .filter(({ score }) => score > MIN_SCORE)
-      .map(({ name }) => name)
-      .join(' '),
-  );
-  const category = best?.category ?? suggestMerchantCategory(best?.name ?? '') ?? headerCategory;
-  if (!best || best.score < MIN_SCORE) return { ...UNREADABLE_FIELD, category };
-  return { value: best.name, category, confidence: Math.min(0.97, 0.3 + best.score / 10) };
+
+  const headerText = headerNames
+    .filter(({ score }) => score > 0)
+    .map(({ name }) => name)
+    .join(' ');
+  if (!best || best.score < MIN_SCORE)
+    return { ...UNREADABLE_FIELD, category: suggestMerchantCategory(headerText) };
+  return {
+    value: best.name,
+    category:
+      best.brand?.category ?? suggestMerchantCategory(best.name) ?? suggestMerchantCategory(headerText),
+    confidence: Math.min(0.97, 0.32 + best.score / 10),
+  };
 }

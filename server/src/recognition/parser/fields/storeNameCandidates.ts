@@ -1,6 +1,7 @@
+import { clampValue } from '../../ocr/statistics';
 import type { ReceiptLine } from '../lines/ReceiptLine';
-import { countLetters, getTextConfidence } from '../lines/textLine';
-import { hasExactKeyword, hasKeyword } from '../vocabulary/findKeywords';
+import { countLetters, getTextConfidence, listColumns, type TextRange } from '../lines/textLine';
+import { hasExactKeyword, hasKeyword, measureKeywordShare } from '../vocabulary/findKeywords';
 
 export interface NameCandidate {
   name: string;
@@ -8,36 +9,60 @@ export interface NameCandidate {
   score: number;
 }
 
+/** The horizontal extent of the receipt's items and totals. Text outside it is background. */
+export interface PaperExtent {
+  left: number;
+  right: number;
+}
+
 const FIRST_LINE_SCORE = 4;
+const LAST_LINE_SCORE = 0.5;
+const OUTSIDE_HEADER_SCORE = 0.3;
 const RANK_PENALTY = 0.8;
-const LEGAL_FORM_REWARD = 2.2;
-const BUSINESS_WORD_REWARD = 0.8;
-const GREETING_REWARD = 2;
-const ADDRESS_BELOW_REWARD = 0.7;
-const MAX_HEIGHT_REWARD = 1;
+const REWARDS = { legalForm: 2.2, businessWord: 0.8, greeting: 2, addressBelow: 0.7, maxHeight: 1 };
+const GENERIC_NAME_PENALTY = 3;
+const JOINED_NAME_PENALTY = 1.6;
 /** A line with a larger penalty is noise or data, and does not push the lines below it down in rank. */
 const MAX_RANKED_PENALTY = 2;
 
-const REGISTRATION_NUMBER_PATTERN = /\s*(?:[(\[][^()]*\d{4}.*|[-#]\s*\d{2,}\W*|\s\d{5,}.*)$/;
-const DECORATION_PATTERN = /^[^\p{L}\d"]+|[^\p{L}\d".)!]+$/gu;
-const POSTAL_LINE_PATTERN = /\d{4,}|^\d+[\p{L}]?[,/-]|,\s*\d+\w?$|\d+\/\d+/u;
+const REGISTRATION_NUMBER_PATTERN = /\s*(?:[([][^()]*\d{4}.*|[-#]\s*\d{2,}\W*|\s\d{5,}.*)$/;
+const DECORATION_PATTERN = /^[^\p{L}\d"«]+|[^\p{L}\d"».)!?]+$/gu;
+const LETTER_SPACING_PATTERN = /(?<!\S)(?:\S ){3,}\S(?!\S)/gu;
+/** A Cyrillic company name is a legal form and a name in quotes. */
+const QUOTED_NAME_PATTERN = /^[^"«]*["«][^"»]{3,}["»](?=\s)/u;
+const POSTAL_LINE_PATTERN = /\d{4,}|^\d+\p{L}?[,/-]|,\s*\d+\w?$|\d+\/\d+|\p{Ll},\s?[A-Z]{2}\b/u;
+const HOUSE_NUMBER_PATTERN = /\p{L}{3}.*\s\d{1,3}\s?\p{L}?$|^\d{1,4}\s\p{L}{2}/u;
 const WEB_OR_TIME_PATTERN = /www|http|\.com\b|@\w+\.|\d:\d\d/i;
 
-function cleanName(text: string): string {
-  const name = text
-    .replace(/\s+/g, ' ')
-    .replace(REGISTRATION_NUMBER_PATTERN, '')
-    .replace(DECORATION_PATTERN, '');
-  // Letter-spaced titles: "P E N N Y".
-  return name.replace(/(?<!\S)(?:\S ){3,}\S(?!\S)/gu, (letters) => letters.replaceAll(' ', ''));
+/** Returns the line's text without the specks and background text at its ends. */
+function findNameRange(line: ReceiptLine, paper: PaperExtent): TextRange {
+  const columns = listColumns(line, { start: 0, end: line.text.length }).filter(({ start, end }) => {
+    const center = (line.lefts[start]! + line.rights[end - 1]!) / 2;
+    return (
+      center > paper.left &&
+      center < paper.right &&
+      /[\p{L}\d]\P{L}*[\p{L}\d]/u.test(line.text.slice(start, end))
+    );
+  });
+  const greeting = line.keywords.find((keyword) => keyword.kinds.has('greeting'));
+  return { start: greeting?.end ?? columns[0]?.start ?? 0, end: columns.at(-1)?.end ?? 0 };
 }
 
-function isAddress({ text, keywords }: ReceiptLine): boolean {
-  return (
-    hasExactKeyword(keywords, 'address') ||
-    (hasKeyword(keywords, 'address') && /\d/.test(text)) ||
-    POSTAL_LINE_PATTERN.test(cleanName(text))
-  );
+function cleanName(text: string): string {
+  return text
+    .replace(/\s+/g, ' ')
+    .replace(REGISTRATION_NUMBER_PATTERN, '')
+    .replace(DECORATION_PATTERN, '')
+    .replace(/^000(?=\s?["«\p{Script=Cyrillic}])/u, 'ООО')
+    .replace(LETTER_SPACING_PATTERN, (letters) => letters.replaceAll(' ', ''));
+}
+
+function isAddress({ text, keywords }: ReceiptLine, nextLine?: ReceiptLine): boolean {
+  const isAbovePostcode =
+    HOUSE_NUMBER_PATTERN.test(text) && /^\d{4,6}\s?\p{L}|\p{L}\s\d{5}$/u.test(nextLine?.text ?? '');
+  const hasAddressWord =
+    hasExactKeyword(keywords, 'address') || (hasKeyword(keywords, 'address') && /\d/.test(text));
+  return isAbovePostcode || hasAddressWord || POSTAL_LINE_PATTERN.test(cleanName(text));
 }
 
 function isSentence(name: string): boolean {
@@ -48,75 +73,106 @@ function isSentence(name: string): boolean {
   );
 }
 
-function measurePenalty(line: ReceiptLine, name: string): number {
-  const confidence = getTextConfidence(line, { start: 0, end: line.text.length });
+/** Sums the signs that a line is no name. */
+function measurePenalty(line: ReceiptLine, range: TextRange, nextLine?: ReceiptLine): number {
+  const name = cleanName(line.text.slice(range.start, range.end));
   const hasLegalForm = hasExactKeyword(line.keywords, 'legalForm');
   const penalties = [
-    isAddress(line) && (hasLegalForm || !/\d/.test(line.text) ? 2.1 : 5),
+    isAddress(line, nextLine) && (hasLegalForm || !/\d/.test(line.text) ? 2.1 : 5),
     WEB_OR_TIME_PATTERN.test(line.text) && 5,
-    line.kind !== 'other' && !hasKeyword(line.keywords, 'greeting') && 6 * line.strength,
-    hasExactKeyword(line.keywords, 'columnHeader', 'date') && !hasLegalForm && 2.1,
-    /:/.test(name) && 2.5,
-    isSentence(name) && 2.5,
+    line.kind !== 'other' && !hasKeyword(line.keywords, 'greeting') && 6 * line.strength ** 2,
+    measureKeywordShare(line, 'columnHeader', 'date', 'department') > 0.4 && 2.1,
+    hasExactKeyword(line.keywords, 'metadata', 'payment') &&
+      !hasKeyword(line.keywords, 'greeting', 'business', 'legalForm') &&
+      2.1,
+    line.label.text === '' && 3,
+    name.includes(':') && 2.5,
+    isSentence(name) && !hasLegalForm && 2.5,
     countLetters(name) < 3 && 3,
     countLetters(name) === 3 && 1,
-    /^\p{Ll}/u.test(name) && 1,
+    /^\p{Ll}/u.test(name) && !hasLegalForm && 0.7,
     countLetters(name) < name.length / 2 && 2,
     line.amounts[0]?.cost === 0 && 4,
-    15 * Math.max(0, 0.95 - confidence),
+    12 * Math.max(0, 0.95 - getTextConfidence(line, range)),
   ];
   return penalties.reduce((sum: number, penalty) => sum + Number(penalty), 0);
 }
 
-/** A line of a legal form or business words alone ends the name that starts above it. */
+/** "SDN BHD" or "Bistro & Cafe" alone says what a store is, not which. */
+function isGeneric(line: ReceiptLine): boolean {
+  return measureKeywordShare(line, 'legalForm', 'business', 'department') > 0.85;
+}
+
+/** A legal form alone, or one after an unopened bracket, ends the name that starts above it. */
 function isNameEnding(line: ReceiptLine): boolean {
-  const endings = line.keywords.filter((keyword) => hasKeyword([keyword], 'legalForm'));
-  const endingLetterCount = endings.reduce(
-    (sum, { start, end }) => sum + countLetters(line.text.slice(start, end)),
-    0,
-  );
-  const isInsideBrackets = /^[^(]*\)/.test(line.text);
+  const share = measureKeywordShare(line, 'legalForm');
+  return share > 0.55 || (share > 0 && /^[^(]*\)/.test(line.text));
+}
+
+function scoreWords(line: ReceiptLine): number {
   return (
-    endings.length > 0 &&
-    (isInsideBrackets ||
-      countLetters(cleanName(line.text)) - endingLetterCount < 3 ||
-      (endings[0]!.start === 0 &&
-        /^[a-z]{7}/.test(endings[0]!.skeleton) &&
-        !/^sy|^pe/.test(endings[0]!.skeleton)))
+    (hasExactKeyword(line.keywords, 'legalForm') && !isNameEnding(line) ? REWARDS.legalForm : 0) +
+    (hasExactKeyword(line.keywords, 'business') ? REWARDS.businessWord : 0) +
+    (hasKeyword(line.keywords, 'greeting') ? REWARDS.greeting : 0)
   );
 }
 
+function readName(
+  line: ReceiptLine,
+  paper: PaperExtent,
+  nextLine?: ReceiptLine,
+): { name: string; penalty: number } {
+  const range = findNameRange(line, paper);
+  const name = cleanName(line.text.slice(range.start, range.end));
+  return {
+    name: QUOTED_NAME_PATTERN.exec(name)?.[0] ?? name,
+    penalty: measurePenalty(line, range, nextLine),
+  };
+}
+
 /** Scores each header line, and each name that spans two lines, as the name of the store. */
-export function listNameCandidates(headerLines: ReceiptLine[], usualHeight: number): NameCandidate[] {
+export function listHeaderNames(
+  headerLines: ReceiptLine[],
+  paper: PaperExtent,
+  usualHeight: number,
+): NameCandidate[] {
+  const entries = headerLines
+    .map((line, position) => ({ line, ...readName(line, paper, headerLines[position + 1]) }))
+    .filter(({ name }) => countLetters(name) > 1);
   const candidates: NameCandidate[] = [];
   let rank = 0;
-  for (const [position, line] of headerLines.entries()) {
-    const greeting = line.keywords.find((keyword) => keyword.kinds.has('greeting'));
-    const name = cleanName(line.text.slice(greeting?.end ?? 0));
-    if (countLetters(name) < 2) continue;
-    const nextLine = headerLines[position + 1];
-    const penalty = measurePenalty(line, name);
+  for (const [position, { line, name, penalty }] of entries.entries()) {
+    const next = entries[position + 1];
+    const isAboveDetails =
+      next !== undefined &&
+      (isGeneric(next.line) ||
+        isAddress(next.line, entries[position + 2]?.line) ||
+        /\d{5}/.test(next.line.text));
     const score =
-      Math.max(0.5, FIRST_LINE_SCORE - RANK_PENALTY * rank) -
+      Math.max(LAST_LINE_SCORE, FIRST_LINE_SCORE - RANK_PENALTY * rank) -
       penalty +
-      (hasExactKeyword(line.keywords, 'legalForm') && !isNameEnding(line) ? LEGAL_FORM_REWARD : 0) +
-      (hasKeyword(line.keywords, 'business') ? BUSINESS_WORD_REWARD : 0) +
-      (greeting ? GREETING_REWARD : 0) +
-      (nextLine && (isAddress(nextLine) || /\d{5}/.test(nextLine.text)) ? ADDRESS_BELOW_REWARD : 0) +
-      Math.min(MAX_HEIGHT_REWARD, Math.max(-1, 2 * (line.height / usualHeight - 1)));
-    if (penalty <= MAX_RANKED_PENALTY || isAddress(line)) rank++;
+      scoreWords(line) +
+      (isAboveDetails ? REWARDS.addressBelow : 0) +
+      clampValue(2 * (line.height / usualHeight - 1), -REWARDS.maxHeight, REWARDS.maxHeight);
+    if ((penalty <= MAX_RANKED_PENALTY && !isGeneric(line)) || isAddress(line)) rank++;
 
-    const isGeneric =
-      line.keywords.some(
-        ({ start, end }) => countLetters(line.text.slice(start, end)) === countLetters(name),
-      ) && !greeting;
-    candidates.push({ name, score: score - (isGeneric ? 3 : 0) });
-    if (nextLine && measurePenalty(nextLine, cleanName(nextLine.text)) <= MAX_RANKED_PENALTY) {
+    candidates.push({ name, score: score - (isGeneric(line) ? GENERIC_NAME_PENALTY : 0) });
+    if (next && next.penalty <= MAX_RANKED_PENALTY) {
       candidates.push({
-        name: `${name} ${cleanName(nextLine.text)}`,
-        score: score + (isNameEnding(nextLine) ? LEGAL_FORM_REWARD : isGeneric ? -0.5 : -1.6),
+        name: `${name} ${next.name}`,
+        score: score + (isNameEnding(next.line) ? REWARDS.legalForm : -JOINED_NAME_PENALTY),
       });
     }
   }
   return candidates;
+}
+
+/** Some receipts name the company, or greet in its name, only below the total. */
+export function listFooterNames(footerLines: ReceiptLine[], paper: PaperExtent): NameCandidate[] {
+  return footerLines
+    .filter((line) => scoreWords(line) > 0 && !isGeneric(line))
+    .map((line) => {
+      const { name, penalty } = readName(line, paper);
+      return { name, score: OUTSIDE_HEADER_SCORE + scoreWords(line) - penalty };
+    });
 }

@@ -9,7 +9,7 @@ import { removeVoids } from './removeVoids';
 const MIN_NUMBERED_ITEM_COUNT = 3;
 
 function createItem(step: Step): DraftItem {
-  const isPrintedAmount = Math.abs(step.amount) === step.line.amounts[0]!.magnitude;
+  const isPrintedAmount = Math.abs(step.amount) === step.line.amounts[0]?.magnitude;
   const pricing = isPrintedAmount ? step.line.pricing : null;
   return { step, nameLines: [], pricing, subtractedDiscount: 0, containedSaving: pricing?.discount ?? 0 };
 }

@@ -1,5 +1,6 @@
 import { sumAmounts } from '@tallyroll/common/money';
 
+import { matchesPercentage } from '../lines/findPricing';
 import type { ReceiptLine } from '../lines/ReceiptLine';
 import { hasGapAbove, measureIndent } from '../lines/spacing';
 import type { Step } from '../solver/Reading';
@@ -19,12 +20,9 @@ interface Placement {
 
 /** A deposit follows its drink, so a discount below both belongs to the drink. */
 const MAX_LOOKBACK_ITEM_COUNT = 3;
+const ROUND_AMOUNT_STEP = 50;
 
-function matchesPercentage({ line, amount }: Step, base: number): boolean {
-  return line.numbers.some(
-    ({ isPercentage, value }) => isPercentage && Math.abs((base * value) / 100 - amount) <= 1 + base / 2000,
-  );
-}
+const isPercentageOf = ({ line, amount }: Step, base: number) => matchesPercentage(line, amount, base);
 
 function isBasketDiscount(
   { step, itemsAbove, isAfterSum, isAfterLastItem }: Placement,
@@ -34,8 +32,8 @@ function isBasketDiscount(
   const lastItem = itemsAbove.at(-1)!;
   if (isAfterSum || step.line.kind === 'savingsSummary') return true;
   if (!isAfterLastItem) return false;
-  if (matchesPercentage(step, getItemTotal(lastItem))) return false;
-  if (matchesPercentage(step, sumAmounts(itemsAbove.map(getItemTotal)))) return true;
+  if (isPercentageOf(step, getItemTotal(lastItem))) return false;
+  if (isPercentageOf(step, sumAmounts(itemsAbove.map(getItemTotal)))) return true;
   if (step.amount > getItemTotal(lastItem) || hasGapAbove(lines, step.line.index)) return true;
   const isIndented =
     lastItem.nameLines[0] !== undefined && measureIndent(step.line, lastItem.nameLines[0]) > 0.8;
@@ -54,15 +52,21 @@ function findDiscountedItem(
   const isDirectlyBelow = !placement.isAfterLastItem && canAbsorb(lastItem);
   if (
     isDirectlyBelow &&
-    (createReferenceMeasure(referenceLines)(lastItem) > 0 || matchesPercentage(step, lastItem.step.amount))
+    (createReferenceMeasure(referenceLines)(lastItem) > 0 || isPercentageOf(step, lastItem.step.amount))
   )
     return lastItem;
 
   const referencedItem = findReferencedItem(referenceLines, itemsAbove, canAbsorb);
   if (referencedItem) return referencedItem;
+  // An uneven amount that equals an item's price makes that item free.
+  const freeItem =
+    step.amount % ROUND_AMOUNT_STEP === 0 || isDirectlyBelow
+      ? undefined
+      : itemsAbove.findLast((item) => getItemTotal(item) === step.amount);
+  if (freeItem && itemsAbove.length > 1) return freeItem;
   if (isBasketDiscount(placement, hasItemDiscounts, lines)) return undefined;
   const nearItems = itemsAbove.slice(-MAX_LOOKBACK_ITEM_COUNT).filter(canAbsorb);
-  return nearItems.findLast((item) => matchesPercentage(step, item.step.amount)) ?? nearItems.at(-1);
+  return nearItems.findLast((item) => isPercentageOf(step, item.step.amount)) ?? nearItems.at(-1);
 }
 
 function recordSaving({ step, itemsAbove, isAfterLastItem }: Placement, hasItemSavings: boolean): void {

@@ -2,8 +2,7 @@ import type { ReceiptLine } from '../lines/ReceiptLine';
 import { hasGapAbove, measureIndent } from '../lines/spacing';
 import { countLetters } from '../lines/textLine';
 import type { Step } from '../solver/Reading';
-import { hasKeyword } from '../vocabulary/findKeywords';
-import type { KeywordKind } from '../vocabulary/Vocabulary';
+import { hasExactKeyword, hasKeyword, measureKeywordShare } from '../vocabulary/findKeywords';
 import type { DraftItem } from './DraftItem';
 
 /** The lines without an amount that touch an item, nearest first. */
@@ -18,31 +17,38 @@ const MAX_SCANNED_LINE_COUNT = 6;
 /** Names narrower than this never wrap. */
 const MIN_WRAP_WIDTH = 16;
 const WRAP_TOLERANCE = 0.9;
-const MAX_CONTINUATION_INDENT = 4.5;
+/** Modifiers are indented and headings are outdented by more than this, in characters. */
+const MAX_CONTINUATION_INDENT = 2.5;
+const MAX_CONTINUATION_OUTDENT = 1.2;
+const MIN_COLUMN_FILL = 0.68;
+const MAX_REMAINDER_LENGTH = 5;
 const HEADING_PATTERN = /:\s*$|^\s*(?:[>*=-]\s?){2}/;
-const DATE_OR_TIME_PATTERN = /\d[./-]\d\d[./-]\d\d|\d:\d\d/;
-
-function measureKeywordShare({ text, keywords }: ReceiptLine, ...kinds: KeywordKind[]): number {
-  const matches = keywords.filter((keyword) => hasKeyword([keyword], ...kinds));
-  return (
-    matches.reduce((sum, { start, end }) => sum + countLetters(text.slice(start, end)), 0) /
-    countLetters(text)
-  );
-}
+const RECEIPT_DATA_PATTERN = /\d[./-]\d\d[./-]\d\d|\d:\d\d(?::|\s|$)|#.*#|www\./;
 
 /** Column headers and the receipt's own data end the search for a name. */
 function isBoundary(line: ReceiptLine): boolean {
   const isColumnHeader =
     line.keywords.length > 1 &&
-    measureKeywordShare(line, 'columnHeader', 'total', 'tax', 'netPrice', 'discount') > 0.6;
-  return isColumnHeader || DATE_OR_TIME_PATTERN.test(line.text);
+    measureKeywordShare(line, 'columnHeader', 'total', 'tax', 'netPrice', 'discount') > 0.5 &&
+    (hasKeyword(line.keywords, 'columnHeader') || line.text.split('\t').length > 2);
+  const isAddress =
+    hasExactKeyword(line.keywords, 'address') && /\d/.test(line.text) && line.text.includes(',');
+  const isField = hasExactKeyword(line.keywords, 'metadata') && line.text.includes(':');
+  const isMetadata =
+    (isField || measureKeywordShare(line, 'metadata') > 0.5) && !hasKeyword(line.keywords, 'itemDetail');
+  return isColumnHeader || isAddress || isMetadata || RECEIPT_DATA_PATTERN.test(line.text);
 }
 
 /** Barcodes, tax notes, department headings and specks stand between the lines of an item but are no name. */
 function isNameLine(line: ReceiptLine): boolean {
   const letterCount = countLetters(line.label.text);
   const isCode = letterCount < 3 && !/^\d+ ?\p{L}{1,2}$/u.test(line.label.text);
-  const isKeywordLine = line.strength > 0.7 || measureKeywordShare(line, 'department', 'columnHeader') > 0.7;
+  const isNote =
+    line.kind === 'note' &&
+    line.strength > 0.4 &&
+    (line.numbers.length > 0 || hasExactKeyword(line.keywords, 'note'));
+  const isKeywordLine =
+    isNote || line.strength > 0.7 || measureKeywordShare(line, 'department', 'columnHeader') > 0.7;
   return !isCode && !isKeywordLine && !HEADING_PATTERN.test(line.text);
 }
 
@@ -59,6 +65,8 @@ function collectNameLines(
     if (!line || amountIndexes.has(index) || isBoundary(line)) break;
     const isDetached = hasGapAbove(lines, direction === 1 ? index : index + 1);
     if (isDetached && (nameLines.length > 0 || lines[startIndex]!.label.text !== '')) break;
+    // A quantity line beyond the name is the edge of the item.
+    if (nameLines.length > 0 && line.label.text === '' && line.amounts.length > 0) break;
     if (isNameLine(line)) nameLines.push(line);
   }
   return nameLines.slice(0, MAX_NAME_LINE_COUNT);
@@ -67,14 +75,28 @@ function collectNameLines(
 const getLength = (line: ReceiptLine) => line.label.text.length;
 const hasOwnName = ({ item }: Surroundings) => item.step.line.label.text !== '';
 
+/** Returns the share of the room before the line's figures that its label would fill with one more word. */
+function measureFill({ label, lefts, rights, amounts, pricing }: ReceiptLine, wordLength: number): number {
+  const figureStarts = [...amounts, ...(pricing?.tokens ?? [])]
+    .map(({ start }) => start)
+    .filter((start) => start >= label.end);
+  if (figureStarts.length === 0) return 1;
+  const labelWidth = rights[label.end - 1]! - lefts[label.start]!;
+  return (
+    (labelWidth * (1 + (wordLength + 1) / (label.end - label.start))) /
+    (lefts[Math.min(...figureStarts)]! - lefts[label.start]!)
+  );
+}
+
 /** A name wraps only when its next word would not have fitted on the line. */
 function wrapsInto(line: ReceiptLine, nextLine: ReceiptLine, wrapWidth: number): boolean {
   const nextWordLength = nextLine.label.text.split(' ')[0]!.length;
   const indent = measureIndent(nextLine, line);
-  const isAligned =
-    Math.abs(indent) < MAX_CONTINUATION_INDENT || nextLine.lefts[0]! <= line.lefts[line.label.start]!;
+  // Below a line that starts with a code or count, the rest of the name can start at the margin.
+  const isAtMargin = indent < 0 && nextLine.lefts[0]! >= line.lefts[0]! - line.height / 2;
   return (
-    isAligned &&
+    (isAtMargin || (indent > -MAX_CONTINUATION_OUTDENT && indent < MAX_CONTINUATION_INDENT)) &&
+    measureFill(line, nextWordLength) >= MIN_COLUMN_FILL &&
     wrapWidth >= MIN_WRAP_WIDTH &&
     getLength(line) + 1 + nextWordLength > wrapWidth * WRAP_TOLERANCE
   );
@@ -113,18 +135,26 @@ function areNamesBelowFigures(surroundings: Surroundings[]): boolean {
   return countWith('below') > countWith('above');
 }
 
+/** The receipt's header stands above the first item, so that item's label must itself show that it is a remainder. */
+function isNameEnding({ label }: ReceiptLine): boolean {
+  return /^[\p{Ll}\d]/u.test(label.text) || label.text.length <= MAX_REMAINDER_LENGTH;
+}
+
 /** Tells whether wrapped names have their amount on the last line rather than the first. */
 function areAmountsOnLastLine(surroundings: Surroundings[], wrapWidth: number): boolean {
   const named = surroundings.filter(hasOwnName);
   const headCount = named.filter(
     ({ item, above: [line] }) =>
-      line && wrapsInto(line, item.step.line, wrapWidth) && getLength(line) >= getLength(item.step.line),
+      line &&
+      wrapsInto(line, item.step.line, wrapWidth) &&
+      getLength(line) >= getLength(item.step.line) &&
+      (item !== surroundings[0]!.item || isNameEnding(item.step.line)),
   ).length;
   const tailCount = named.filter(
     ({ item, below: [line] }) =>
       line && wrapsInto(item.step.line, line, wrapWidth) && getLength(line) <= getLength(item.step.line) + 2,
   ).length;
-  return headCount + (surroundings.length - named.length) > tailCount;
+  return headCount > 0 && headCount + (surroundings.length - named.length) / 2 > tailCount;
 }
 
 /** Gives each item the lines of its name: its own label, lines above or below it, or both. */
@@ -141,7 +171,7 @@ export function assignNames(items: DraftItem[], steps: Step[], lines: ReceiptLin
     ...surroundings
       .flatMap((entry, position) => [
         entry.item.step.line,
-        ...entry.above.slice(0, position > 0 ? undefined : Number(!hasOwnName(entry))),
+        ...entry.above.slice(0, position > 0 ? undefined : hasOwnName(entry) ? 0 : 2),
       ])
       .map(getLength),
   );

@@ -17,7 +17,7 @@ function listFreeLines(
     const line = lines[item.step.line.index + direction * distance];
     const role = line && (steps.get(line.index)?.role ?? 'ignored');
     if (!line || role === 'item' || role === 'checkpoint') break;
-    if (role === 'ignored' && line.strength < 0.9) freeLines.push(line);
+    if (role === 'ignored' && (line.kind === 'note' || line.strength < 0.9)) freeLines.push(line);
   }
   return freeLines;
 }

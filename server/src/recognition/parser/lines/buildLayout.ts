@@ -1,14 +1,20 @@
 import { getCurrencyExponent } from '@tallyroll/common/currencies';
 
 import type { ReceiptLocale } from '../locale/detectLocale';
-import { createKeywordFinder, hasExactKeyword, type KeywordFinder } from '../vocabulary/findKeywords';
-import { classifyLine } from './classifyLine';
-import { detectFractionLength, findAmounts, isAmountToken } from './findAmounts';
-import { findLabel } from './findLabel';
+import {
+  createKeywordFinder,
+  hasExactKeyword,
+  type KeywordFinder,
+  type KeywordMatch,
+} from '../vocabulary/findKeywords';
+import { classifyLine, MIN_FIRM_STRENGTH } from './classifyLine';
+import { detectFractionLength, findAmounts, isAmountToken, type NumberedLine } from './findAmounts';
+import { findLabel, isInsideName } from './findLabel';
 import { findPricing, findPrintedMultiplication } from './findPricing';
+import { markTaxTables } from './markTaxTables';
 import { findNumberTokens, restoreDigits } from './numberTokens';
-import type { LineKind, ReceiptLayout } from './ReceiptLine';
-import { countLetters, joinLines, sliceLine, type TextLine } from './textLine';
+import type { AmountCandidate, LineKind, ReceiptLayout } from './ReceiptLine';
+import { joinLines, sliceLine, type TextLine } from './textLine';
 
 /** The kinds whose label may stand on one row and whose amount on the next. */
 const WRAPPING_KINDS: LineKind[] = [
@@ -25,7 +31,7 @@ const WRAPPING_KINDS: LineKind[] = [
 ];
 const MIN_WRAPPING_STRENGTH = 0.7;
 const LONE_AMOUNT_PATTERN =
-  /^\P{L}{0,3}(?:\p{L}{1,3}\W{0,2})?\d[\d ]*(?:[.,] ?\d+)+\W{0,2}(?:\p{L}{1,3}\W?)?$/u;
+  /^[^\p{L}\d]{0,3}(?:\p{L}{1,3}\W{0,2})?\d[\d ]*(?:[.,] ?\d+)+\W{0,2}(?:\p{L}{1,3}\W?)?$/u;
 
 /** Splits a row that holds two labelled amounts: "TAX .93  BAL 45.44". */
 function splitLabelledAmounts(
@@ -49,7 +55,7 @@ function splitLabelledAmounts(
       'change',
       'rounding',
       'payment',
-    ) && classifyLine(firstLabel, findKeywords(firstLabel)).strength >= MIN_WRAPPING_STRENGTH;
+    ) && classifyLine(firstLabel, findKeywords(firstLabel)).strength >= MIN_FIRM_STRENGTH / 2;
   return hasTwoLabels ? [sliceLine(line, 0, splitIndex), sliceLine(line, splitIndex + 1)] : [line];
 }
 
@@ -58,8 +64,10 @@ function joinWrappedAmounts(lines: TextLine[], findKeywords: KeywordFinder): Tex
   const isLoneAmount = (line?: TextLine) => line !== undefined && LONE_AMOUNT_PATTERN.test(line.text);
   const isLoneLabel = (line?: TextLine) => {
     if (!line || /\d[.,]\d\d(?! ?%)/.test(line.text)) return false;
-    const { kind, strength } = classifyLine(line.text, findKeywords(line.text));
-    return WRAPPING_KINDS.includes(kind) && strength >= MIN_WRAPPING_STRENGTH;
+    const keywords = findKeywords(line.text);
+    const { kind, strength } = classifyLine(line.text, keywords);
+    const isColumnHeader = keywords.filter(({ kinds }) => kinds.has('columnHeader')).length > 1;
+    return WRAPPING_KINDS.includes(kind) && strength >= MIN_WRAPPING_STRENGTH && !isColumnHeader;
   };
   const joinedLines: TextLine[] = [];
   for (let index = 0; index < lines.length; index++) {
@@ -74,6 +82,34 @@ function joinWrappedAmounts(lines: TextLine[], findKeywords: KeywordFinder): Tex
     else joinedLines.push(line);
   }
   return joinedLines;
+}
+
+/** Finds the pricing, label and kind of a line. Keywords that only annotate its figures are left out of the last two. */
+function describeLine(
+  line: NumberedLine,
+  amounts: AmountCandidate[],
+  keywords: KeywordMatch[],
+  fractionLength: number,
+) {
+  const pricing = amounts[0] ? findPricing(line, amounts[0], keywords, fractionLength) : null;
+  const multiplication = findPrintedMultiplication(line.numbers, fractionLength);
+  const annotations = keywords.filter(
+    ({ kinds, isExact }) =>
+      isExact &&
+      ((kinds.has('tax') && multiplication && pricing) || (kinds.has('regularPrice') && pricing?.discount)),
+  );
+  const label = findLabel(line, [
+    ...amounts.filter(
+      (amount) => (amount.cost === amounts[0]!.cost || amount.cost === 0) && !isInsideName(line.text, amount),
+    ),
+    ...(pricing?.tokens ?? []),
+    ...(multiplication && !isInsideName(line.text, multiplication.unitPrice)
+      ? [multiplication.quantity, multiplication.unitPrice]
+      : []),
+    ...annotations,
+  ]);
+  const labelKeywords = keywords.filter((keyword) => !annotations.includes(keyword));
+  return { ...classifyLine(line.text, labelKeywords), pricing, label, keywords };
 }
 
 /** Finds the numbers, amount, label and kind of every line. */
@@ -91,24 +127,13 @@ export function buildLayout(textLines: TextLine[], locale: ReceiptLocale): Recei
 
   const lines = numberedLines.map((line, index) => {
     const { amounts, isInPriceColumn } = amountsByLine[index]!;
-    const pricing = amounts[0] ? findPricing(line, amounts[0], fractionLength) : null;
-    const multiplication = findPrintedMultiplication(line.numbers, fractionLength);
-    const label = findLabel(line.text, [
-      ...amounts.filter((amount) => amount.cost === amounts[0]!.cost || amount.cost === 0),
-      ...(pricing?.tokens ?? []),
-      ...(multiplication ? [multiplication.quantity, multiplication.unitPrice] : []),
-    ]);
-    const keywords = countLetters(line.text) > 1 ? findKeywords(line.text) : [];
     return {
       ...line,
-      ...classifyLine(line.text, keywords),
       index,
       amounts,
       isInPriceColumn,
-      pricing,
-      label,
-      keywords,
+      ...describeLine(line, amounts, findKeywords(line.text), fractionLength),
     };
   });
-  return { lines, fractionLength };
+  return { lines: markTaxTables(lines), fractionLength };
 }

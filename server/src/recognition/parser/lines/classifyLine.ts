@@ -35,12 +35,16 @@ const RULES: Rule[] = [
   ['payment', ['payment']],
   ['subtotal', ['itemCount']],
   ['total', ['refund']],
-  ['note', ['metadata']],
+  ['note', ['metadata', 'itemDetail']],
 ];
 
 /** Keywords of these kinds are common in product names, so they explain no part of a label. */
 const NAME_KINDS: KeywordKind[] = ['department', 'business', 'address', 'legalForm', 'deposit'];
 const MARK_PATTERN = new RegExp(`${CURRENCY_MARK}|(?<!\\p{L})(?:${UNIT}|\\p{L}{1,2}(?!\\p{L}))`, 'giu');
+/** From this strength, a line is taken for its kind rather than for a product with a keyword in its name. */
+export const MIN_FIRM_STRENGTH = 0.6;
+/** Below this strength, a keyword that is itself a guess means nothing. */
+const MIN_INEXACT_STRENGTH = 0.45;
 const INEXACT_MATCH_WEIGHT = 0.7;
 const LEADING_KEYWORD_BONUS = 0.25;
 
@@ -83,7 +87,9 @@ export function classifyLine(text: string, keywords: KeywordMatch[]): Classifica
     );
     if (!rule) continue;
     const keyword = candidates.find((candidate) => hasKeyword([candidate], ...rule[1]!))!;
-    return { kind: rule[0], strength: measureStrength(text, keywords, keyword), keyword: keyword.skeleton };
+    const strength = measureStrength(text, keywords, keyword);
+    const isChanceMatch = !keyword.isExact && keyword.skeleton.length <= 6 && strength < MIN_INEXACT_STRENGTH;
+    if (!isChanceMatch) return { kind: rule[0], strength, keyword: keyword.skeleton };
   }
   return { kind: 'other', strength: 0, keyword: '' };
 }

@@ -2,7 +2,7 @@ import { CURRENCY_MARK } from '../vocabulary/units';
 import { computeMedian } from './computeMedian';
 import type { NumberToken } from './numberTokens';
 import type { AmountCandidate } from './ReceiptLine';
-import { COLUMN_SEPARATOR, type TextLine } from './textLine';
+import type { TextLine } from './textLine';
 
 export interface NumberedLine extends TextLine {
   numbers: NumberToken[];
@@ -46,23 +46,27 @@ export function toMagnitude(value: number, fractionLength: number): number {
 }
 
 export function isAmountToken(token: NumberToken, fractionLength: number): boolean {
-  const isQuantity = token.isPercentage || token.isPerUnit || token.isInWord;
-  return token.fractionLength === fractionLength && !isQuantity;
+  return token.fractionLength === fractionLength && !token.isPercentage && !token.isPerUnit;
 }
 
 /** A whole number is an amount only in a column of its own or beside a currency mark. */
 function standsApart(line: TextLine, { start, end }: NumberToken): boolean {
-  const isLast = !/\d|\p{L}{4}/u.test(line.text.slice(end));
-  const prefix = line.text.slice(0, start).replace(/\d{1,3} $/, '');
+  // A tax code after the amount can be misread as one digit.
+  const isLast = !/\d|\p{L}{4}/u.test(line.text.slice(end).replace(/^ \d$/, ''));
+  const prefix =
+    end - start === 3 ? line.text.slice(0, start).replace(/(?:\d{1,3} )+$/, '') : line.text.slice(0, start);
+  const isCode = /^0\d/.test(line.text.slice(prefix.length)) || /\d{8}/.test(line.text.slice(start, end));
   return (
     isLast &&
+    !isCode &&
     (/(?:^|\t)\W{0,3}$/.test(prefix) || CURRENCY_MARK_PATTERN.test(line.text.slice(Math.max(0, start - 4))))
   );
 }
 
 function findAmountToken(line: NumberedLine, fractionLength: number): NumberToken | undefined {
   return line.numbers.findLast((token) => {
-    if (fractionLength === 0) return isAmountToken(token, 0) && !token.hasUnit && standsApart(line, token);
+    if (fractionLength === 0)
+      return isAmountToken(token, 0) && !token.hasUnit && !token.isInWord && standsApart(line, token);
     const hasJoinedTaxCode =
       token.fractionLength === fractionLength + 1 &&
       isAmountToken(token, token.fractionLength) &&
@@ -70,7 +74,8 @@ function findAmountToken(line: NumberedLine, fractionLength: number): NumberToke
       !token.followsMultiplication;
     // A tax code such as "G" or "L" looks like a unit, but follows an amount in its own column.
     const isMeasure = token.isMeasure && !/\t[^\t]{0,2}$/.test(line.text.slice(0, token.start));
-    return hasJoinedTaxCode || (isAmountToken(token, fractionLength) && !isMeasure);
+    const isPartOfName = token.isInWord && line.text.length - token.end > 2;
+    return !isPartOfName && (hasJoinedTaxCode || (isAmountToken(token, fractionLength) && !isMeasure));
   });
 }
 
@@ -99,10 +104,26 @@ function readAmountToken(line: NumberedLine, token: NumberToken, fractionLength:
   return [likely, { ...unlikely, cost: unlikely.cost + REINTERPRETATION_COSTS.spacedThousands }];
 }
 
+/** Reads the second of two amounts that lost the space between them: "5,2015,60". */
+function readJoinedAmounts(line: TextLine): AmountCandidate[] {
+  const match = /(?<=\d[.,]\d\d)[1-9]\d{0,3}[.,]\d\d(?=\s?\p{L}?$)/u.exec(line.text);
+  if (!match) return [];
+  const magnitude = Number(match[0].replace(/\D/, ''));
+  return [
+    {
+      start: match.index,
+      end: match.index + match[0].length,
+      magnitude,
+      isNegative: false,
+      cost: REINTERPRETATION_COSTS.misreadSeparator,
+    },
+  ];
+}
+
 /** Reads the end of a line whose decimal separator or last digit is misread, lost or never printed. */
 function readMalformedAmount(line: TextLine): AmountCandidate[] {
   const match = MALFORMED_AMOUNT_PATTERN.exec(line.text);
-  if (!match) return [];
+  if (!match) return readJoinedAmounts(line);
   const { sign, integer, separator, fraction, suffix } = match.groups!;
   const ranges = match.indices!.groups!;
   const create = (magnitude: number, cost: number): AmountCandidate => ({
@@ -174,16 +195,18 @@ export function findAmounts(
       measureColumnOffset(sampleAmount(line, index, amount), samples);
     const amounts = wellFormedAmounts[index]!;
     if (amounts[0] && measureOffset(amounts[0]) > -COLUMN_TOLERANCE_IN_CHARACTERS) {
-      return { amounts, isInPriceColumn: true };
+      return { amounts: [...amounts, ...readJoinedAmounts(line)], isInPriceColumn: true };
     }
-    const malformedAmounts = (fractionLength === 2 ? readMalformedAmount(line) : []).filter(
-      (amount) =>
-        Math.abs(measureOffset(amount)) < COLUMN_TOLERANCE_IN_CHARACTERS &&
-        // After a well-formed amount, a short number is its tax code.
-        (!amounts[0] ||
-          (amount.end - amount.start > 2 &&
-            line.text.slice(amounts[0].end, amount.start).includes(COLUMN_SEPARATOR))),
-    );
+    const malformedAmounts = (fractionLength === 2 ? readMalformedAmount(line) : []).filter((amount) => {
+      const isMarked = amount.cost === REINTERPRETATION_COSTS.markedWholeAmount;
+      const isAligned = isMarked
+        ? measureOffset(amount) > -2 * COLUMN_TOLERANCE_IN_CHARACTERS
+        : Math.abs(measureOffset(amount)) < COLUMN_TOLERANCE_IN_CHARACTERS;
+      // After a well-formed amount, a short number is its tax code.
+      const isTaxCode =
+        amounts[0] !== undefined && (amount.end - amount.start <= 2 || amount.start <= amounts[0].end);
+      return isAligned && !isTaxCode;
+    });
     return { amounts: [...malformedAmounts, ...amounts], isInPriceColumn: malformedAmounts.length > 0 };
   });
 }

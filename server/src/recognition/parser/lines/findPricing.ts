@@ -1,3 +1,4 @@
+import { hasKeyword, type KeywordMatch } from '../vocabulary/findKeywords';
 import { isAmountToken, type NumberedLine, toMagnitude } from './findAmounts';
 import type { NumberToken } from './numberTokens';
 import type { AmountCandidate, Pricing } from './ReceiptLine';
@@ -9,6 +10,9 @@ export interface Multiplication {
 }
 
 const MAX_QUANTITY = 999;
+const MAX_IMPLIED_COUNT = 24;
+/** A larger number without a unit price is more likely a code or part of the name. */
+const MAX_BARE_COUNT = 49;
 /** Bounds the pairs tried on a line of noise. */
 const MAX_TOKEN_COUNT = 8;
 /** Swiss tills round each weighed line to 0.05. */
@@ -27,7 +31,9 @@ function canBeQuantity(token: NumberToken): boolean {
 }
 
 function canBeUnitPrice(token: NumberToken, fractionLength: number): boolean {
-  return token.fractionLength >= fractionLength && !token.isPercentage && !token.isInWord;
+  const isPriceLike =
+    token.fractionLength >= fractionLength || (token.fractionLength > 0 && token.followsMultiplication);
+  return isPriceLike && !token.isPercentage && !token.isInWord;
 }
 
 export function multiply({ quantity, unitPrice }: Multiplication, fractionLength: number): number {
@@ -38,6 +44,13 @@ export function isProductOf(pair: Multiplication, magnitude: number, fractionLen
   const isRounded = isWeighed(pair.quantity) || pair.unitPrice.fractionLength > fractionLength;
   const tolerance = !isRounded ? 0 : magnitude % 5 === 0 ? WEIGHED_TOLERANCE : 1;
   return Math.abs(multiply(pair, fractionLength) - magnitude) <= tolerance;
+}
+
+/** Tells whether a percentage printed on the line takes `part` out of `base`, allowing for rounding. */
+export function matchesPercentage({ numbers }: NumberedLine, part: number, base: number): boolean {
+  return numbers.some(
+    ({ isPercentage, value }) => isPercentage && Math.abs((base * value) / 100 - part) <= 1 + base / 2000,
+  );
 }
 
 /** Scores how clearly the marks around two numbers say which is the quantity. */
@@ -70,7 +83,8 @@ function listMultiplications(tokens: NumberToken[], fractionLength: number): Mul
     .sort(
       (left, right) =>
         scoreRoles(right, fractionLength) - scoreRoles(left, fractionLength) ||
-        right.quantity.start - left.quantity.start,
+        right.quantity.start - left.quantity.start ||
+        right.unitPrice.start - left.unitPrice.start,
     );
 }
 
@@ -166,6 +180,23 @@ function findPromotionalPricing(
   return { quantity: '1', unitPrice: regularPrice.decimal, discount: saving, tokens: prices };
 }
 
+/** Reads an old price beside the new one: "statt 2,99  1,99". */
+function findLabelledRegularPrice(
+  tokens: NumberToken[],
+  keywords: KeywordMatch[],
+  magnitude: number,
+  fractionLength: number,
+): Pricing | undefined {
+  const keyword = keywords.find(({ kinds }) => kinds.has('regularPrice'));
+  const price =
+    keyword && tokens.find((token) => token.start >= keyword.end && isAmountToken(token, fractionLength));
+  const discount = price ? toMagnitude(price.value, fractionLength) - magnitude : 0;
+  const isSavingLine = hasKeyword(keywords, 'saving', 'discount');
+  return price && discount > 0 && !isSavingLine
+    ? { quantity: '1', unitPrice: price.decimal, discount, tokens: [price] }
+    : undefined;
+}
+
 /** Reads a unit price that divides the amount evenly, where the count is missing or misread. */
 function findImpliedCount(
   columnTokens: NumberToken[],
@@ -178,7 +209,12 @@ function findImpliedCount(
   );
   if (!unitPrice || fractionLength === 0 || magnitude === 0) return undefined;
   const count = magnitude / toMagnitude(unitPrice.value, fractionLength);
-  return count <= 24
+  // Beside a weight, the amount is printed twice.
+  const weight =
+    count === 1 &&
+    columnTokens.find((token) => token.fractionLength === fractionLength + 1 && token.value > 0);
+  if (weight) return { quantity: weight.decimal, unitPrice: null, discount: 0, tokens: [weight, ...prices] };
+  return count <= MAX_IMPLIED_COUNT
     ? { quantity: String(count), unitPrice: unitPrice.decimal, discount: 0, tokens: prices }
     : undefined;
 }
@@ -188,10 +224,15 @@ function findBareQuantity(
   line: NumberedLine,
   tokens: NumberToken[],
   columnTokens: NumberToken[],
+  magnitude: number,
 ): Pricing | undefined {
   const isCountOrWeight = (token: NumberToken) =>
     canBeQuantity(token) &&
-    (token.fractionLength === 3 || (Number.isInteger(token.value) && token.value < 50 && !token.isMeasure));
+    (token.fractionLength === 3 ||
+      (Number.isInteger(token.value) &&
+        token.value <= MAX_BARE_COUNT &&
+        magnitude % token.value === 0 &&
+        !token.isMeasure));
   const isInOwnColumn = ({ start, end }: NumberToken) =>
     /\t(?:[x×*] ?)?$|\*$/i.test(line.text.slice(0, start)) &&
     /^ ?\p{L}{0,3}[\t=]/u.test(line.text.slice(end));
@@ -209,6 +250,7 @@ function findBareQuantity(
 export function findPricing(
   line: NumberedLine,
   amount: AmountCandidate,
+  keywords: KeywordMatch[],
   fractionLength: number,
 ): Pricing | null {
   const tokens = line.numbers.filter((token) => token.end <= amount.start);
@@ -217,9 +259,10 @@ export function findPricing(
   return (
     findGroupPricing(line, tokens) ??
     findPromotionalPricing(tokens, columnTokens, amount.magnitude, fractionLength) ??
+    findLabelledRegularPrice(tokens, keywords, amount.magnitude, fractionLength) ??
     (factors && toPricing(factors)) ??
     findImpliedCount(columnTokens, amount.magnitude, fractionLength) ??
-    findBareQuantity(line, tokens, columnTokens) ??
+    findBareQuantity(line, tokens, columnTokens, amount.magnitude) ??
     null
   );
 }

@@ -29,12 +29,13 @@ const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(?:[.,'’]\d{2,3})*[.,'’]\d{3}$
 const DATE_OR_TIME_PATTERN =
   /(?<![\d.,])(?:\d{1,4}([./-]) ?\d{1,2}\1 ?\d{2,4}|\d{1,2}:\d\d:\d\d)(?![.,]?\d)/g;
 const MISREAD_AMOUNT_PATTERN =
-  /(?<![\p{L}\d])[\dOoОоIlЗб]{1,5}[.,][\dOoОоIlSBЗб][\dOoОоSЗб](?![\p{L}\d]{2})/gu;
+  /(?<![\p{L}\d])[\dOoОоIlЗб]{1,5}[.,][\dOoОоDIlSBЗб][\dOoОоDSЗб](?![\p{L}\d]{3}|\d\d)/gu;
 const DIGIT_BY_LETTER: Record<string, string> = {
   O: '0',
   o: '0',
   О: '0',
   о: '0',
+  D: '0',
   I: '1',
   l: '1',
   S: '5',

@@ -1,7 +1,7 @@
 import type { TextRow } from '../../textRow';
 
 /** Separates the text boxes of a row, so that a column gap differs from a space between words. */
-export const COLUMN_SEPARATOR = '\t';
+const COLUMN_SEPARATOR = '\t';
 
 /** A row as one string, with the confidence and horizontal extent of each character. */
 export interface TextLine {
@@ -58,6 +58,14 @@ export function joinLines(first: TextLine, second: TextLine): TextLine {
     centerY: first.centerY,
     height: first.height,
   };
+}
+
+/** Splits `range` at the gaps between text boxes. */
+export function listColumns({ text }: TextLine, { start, end }: TextRange): TextRange[] {
+  return [...text.slice(start, end).matchAll(/[^\t]+/g)].map((match) => ({
+    start: start + match.index,
+    end: start + match.index + match[0].length,
+  }));
 }
 
 function listConfidences(line: TextLine, { start, end }: TextRange, pattern: RegExp): number[] {

@@ -28,7 +28,7 @@ export const COUNTRIES: Country[] = [
     languages: ['en'],
     callingCode: '1',
     terms: new RegExp(
-      `[a-z][,.]?\\s(?:${US_STATE})[,.]?\\s?\\d{5}(?:-\\d{4})?\\s*$|\\bsales tax|\\bcrv\\b|\\bebt\\b`,
+      `[a-z][,.\\s]+(?:${US_STATE})[,.\\s]*\\d{5}(?:-\\d{4})?(?!\\d)|\\bsales tax|\\bcrv\\b|\\bebt\\b`,
       'gm',
     ),
     hints: /\(\d{3}\) ?\d{3}[- ]\d{4}\b|\b\d{3}-\d{3}-\d{4}\b|\d ?lbs?\b|\/lb\b|^\W*tax\b|\bgallons?\b/gm,
@@ -89,8 +89,8 @@ export const COUNTRIES: Country[] = [
     languages: ['en'],
     callingCode: '60',
     terms:
-      /\bsdn\W*bhd|\b(?:malaysia|selangor|kuala lumpur|johor|penang|petaling|shah alam|kelantan|perak|melaka)\b|\(\d{6,9}-[a-z]\)/g,
-    hints: /\b(?:gst|sst|jalan|jln|taman|tax invoice)\b/g,
+      /\bsdn\W*bhd|\b(?:malaysia|selangor|kuala lumpur|johor|penang|petaling|shah alam|kelantan|perak|melaka)\b|\(\d{6,9}-[a-z]\)|\bgst\D{1,12}00\d{10}\b/g,
+    hints: /\b(?:gst|sst|jalan|jln|taman|bandar|tax invoice|rm|rounding adj)\b/g,
     cashRoundingStep: 5,
   },
   {

@@ -16,7 +16,7 @@ export interface ReceiptLocale {
 }
 
 const LANGUAGE_WEIGHT = 4;
-const DEFAULT_COUNTRY_WEIGHT = 1;
+const DEFAULT_COUNTRY_WEIGHT = 1.5;
 const TERM_WEIGHT = 3;
 const HINT_WEIGHT = 1;
 const MAX_MATCHES_PER_PATTERN = 3;

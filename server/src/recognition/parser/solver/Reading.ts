@@ -30,8 +30,8 @@ export interface Reading {
   source?: TextRange;
   /** The section that the reading starts. */
   section?: Section;
-  /** Lines with the same convention are expected to have the same role, and pay its cost once. */
-  convention?: string;
+  /** Lines with the same key are expected to have the same role. Only the first pays this part of `cost`. */
+  convention?: { key: string; cost: number };
   /** For a checkpoint: its amount minus the running sum, which it replaces. */
   gap?: number;
 }
@@ -54,4 +54,6 @@ export interface Tally {
 
 export interface SolverContext extends ReceiptLayout {
   country: Country;
+  /** The largest amount labelled as a sum or payment, or Infinity if there is none. */
+  largestSum: number;
 }

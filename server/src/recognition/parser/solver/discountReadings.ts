@@ -1,5 +1,7 @@
 import { isAmountToken, toMagnitude } from '../lines/findAmounts';
+import { matchesPercentage } from '../lines/findPricing';
 import type { AmountCandidate, ReceiptLine } from '../lines/ReceiptLine';
+import { getKeywordCost } from './keywordCost';
 import type { Reading, Role, SolverContext, Tally } from './Reading';
 
 /** The cost of an unlabelled, unsigned amount being a discount whose minus was lost. */
@@ -21,6 +23,13 @@ function listPrintedAmounts(line: ReceiptLine, fractionLength: number): AmountCa
       cost: OTHER_COLUMN_COST,
     }));
   const amounts = [...line.amounts, ...otherAmounts.slice(-2)];
+  // "Saved 0.60 off 4.09"
+  const savingKeyword = line.keywords.find((keyword) => keyword.kinds.has('saving'));
+  const statedSaving =
+    savingKeyword &&
+    otherAmounts.find(({ start }) => start >= savingKeyword.end && start - savingKeyword.end < 4);
+  if (statedSaving)
+    return amounts.map((amount) => ({ ...amount, cost: amount === statedSaving ? 0 : OTHER_COLUMN_COST }));
   if (line.amounts[0]!.isNegative || !otherAmounts.some(({ isNegative }) => isNegative)) return amounts;
   return amounts.map((amount) => ({ ...amount, cost: amount.isNegative ? 0 : OTHER_COLUMN_COST }));
 }
@@ -35,6 +44,10 @@ function getRoleCosts(line: ReceiptLine, amount: AmountCandidate, tally: Tally):
     const isLikely = tally.section === 'subtotal' && (amount.isNegative || line.kind !== 'saving');
     return isLikely ? { discount: 0, ignored: 1 } : { discount: 0.6, ignored: 0.1 };
   }
+  // A printed percentage tells whether the item's amount is from before or after the reduction.
+  const isOfNetAmount = matchesPercentage(line, amount.magnitude, tally.lastItemAmount + amount.magnitude);
+  if (isOfNetAmount && !matchesPercentage(line, amount.magnitude, tally.lastItemAmount))
+    return { saving: 0, discount: 1.5 };
   if (line.kind === 'saving' && !amount.isNegative) return { saving: 0, discount: 1 };
   const isSubtractionLikely = amount.isNegative || line.isInPriceColumn;
   return isSubtractionLikely
@@ -44,14 +57,24 @@ function getRoleCosts(line: ReceiptLine, amount: AmountCandidate, tally: Tally):
 
 function readReduction(line: ReceiptLine, amount: AmountCandidate, tally: Tally): Reading[] {
   const keywordCost = amount.isNegative ? 0 : 1.5 * (1 - line.strength);
-  const convention = `${line.kind} ${line.keyword} ${amount.isNegative} ${tally.section}`;
+  if (amount.magnitude === 0) return [{ role: 'ignored', amount: 0, cost: 2 * keywordCost }];
+  const key = `${line.kind} ${line.keyword} ${amount.isNegative} ${tally.section}`;
   const readings: Reading[] = Object.entries(getRoleCosts(line, amount, tally)).map(([role, cost]) => ({
     role: role as Role,
     amount: amount.magnitude,
     cost: cost + keywordCost + amount.cost,
     source: amount,
-    convention: amount.cost < OTHER_COLUMN_COST ? convention : undefined,
+    convention: { key, cost: cost + keywordCost },
   }));
+  // "15% off 3.62" under an item of 3.08 states the regular price.
+  const isRegularPrice = line.numbers.some(
+    ({ isPercentage, value }) =>
+      isPercentage &&
+      value !== 50 &&
+      Math.abs(amount.magnitude * (1 - value / 100) - tally.lastItemAmount) <= 1,
+  );
+  if (isRegularPrice && !amount.isNegative)
+    return [{ role: 'regularPrice', amount: amount.magnitude, cost: -0.2 }];
   // A discount total can hold the item discounts and a further basket discount.
   const remainder = amount.magnitude - tally.savingSum;
   if (tally.savingSum > 0 && remainder > 0 && line.kind !== 'other') {
@@ -73,9 +96,15 @@ function readNetPrice(amount: AmountCandidate, tally: Tally, keywordCost: number
     : [repetition];
 }
 
+/** A row with an old and a new price can explain the item above it, whichever of the two that prints. */
+function readOldAndNewPrice(newPrice: number, saving: number, { lastItemAmount }: Tally): Reading[] {
+  if (lastItemAmount === newPrice) return [{ role: 'saving', amount: saving, cost: 0.2 }];
+  return lastItemAmount === newPrice + saving ? [{ role: 'discount', amount: saving, cost: 0.2 }] : [];
+}
+
 function listCandidateReadings(line: ReceiptLine, tally: Tally, context: SolverContext): Reading[] {
   const amount = line.amounts[0]!;
-  const keywordCost = 2 * (1 - line.strength);
+  const keywordCost = getKeywordCost(line);
   switch (line.kind) {
     case 'discount':
     case 'saving':
@@ -99,11 +128,12 @@ function listCandidateReadings(line: ReceiptLine, tally: Tally, context: SolverC
         const otherKindCost = line.kind === 'other' || line.kind === 'note' ? 0 : 2 * line.strength;
         return readReduction(line, { ...amount, cost: amount.cost + otherKindCost }, tally);
       }
-      const isPlausible = tally.section !== 'items' || amount.magnitude <= tally.lastItemAmount;
+      const isPlausible =
+        tally.section === 'items' ? amount.magnitude <= tally.lastItemAmount : amount.magnitude < tally.sum;
       const hasPercentage = line.numbers.some((token) => token.isPercentage);
       const cost =
         LOST_SIGN_COST - (hasPercentage ? 1.5 : 0) - (tally.section === 'subtotal' ? 1 : 0) + amount.cost;
-      const convention = `unsigned ${line.label.text.replace(/\P{L}/gu, '')}`;
+      const convention = { key: `unsigned ${line.label.text.replace(/\P{L}/gu, '')}`, cost: cost / 2 };
       return isPlausible && (line.kind === 'other' || line.strength < 0.6 || line.kind === 'note')
         ? [{ role: 'discount', amount: amount.magnitude, cost, source: amount, convention }]
         : [];
@@ -114,6 +144,8 @@ function listCandidateReadings(line: ReceiptLine, tally: Tally, context: SolverC
 /** Lists the ways in which a line can state a reduction. */
 export function listDiscountReadings(line: ReceiptLine, tally: Tally, context: SolverContext): Reading[] {
   if (tally.itemCount === 0) return [];
+  if (line.pricing?.discount && (line.label.text === '' || line.kind === 'netPrice'))
+    return readOldAndNewPrice(line.amounts[0]!.magnitude, line.pricing.discount, tally);
   const isSubtracted = ({ role }: Reading) => role === 'discount' || role === 'basketDiscount';
   return listCandidateReadings(line, tally, context).filter(
     (reading) => !isSubtracted(reading) || reading.amount <= tally.sum,

@@ -1,6 +1,16 @@
-import { findPrintedMultiplication, isProductOf, type Multiplication, multiply } from '../lines/findPricing';
+import { distance } from 'fastest-levenshtein';
+
+import { isAmountToken, toMagnitude } from '../lines/findAmounts';
+import { findPrintedMultiplication, isProductOf, multiply } from '../lines/findPricing';
 import type { AmountCandidate, LineKind, ReceiptLine } from '../lines/ReceiptLine';
 import { hasKeyword } from '../vocabulary/findKeywords';
+import {
+  explainsNeighbour,
+  getAmountOmission,
+  getUnitPriceOmission,
+  hasName,
+  type Omission,
+} from './omissionCost';
 import type { Reading, Section, SolverContext, Tally } from './Reading';
 
 /** The cost of reading a line as an item when its label is nothing but a keyword of that kind. */
@@ -14,7 +24,11 @@ const KEYWORD_COSTS: Partial<Record<LineKind, number>> = {
   regularPrice: 2,
   discount: 4,
   voucher: 3,
+  rounding: 3,
   payment: 5,
+  change: 5,
+  tax: 5,
+  saving: 5,
 };
 const DEFAULT_KEYWORD_COST = 7;
 const SECTION_COSTS: Record<Section, number> = { items: 0, subtotal: 2.5, closed: 6 };
@@ -24,39 +38,42 @@ const UNMATCHED_QUANTITY_COST = 1;
 const MATCHED_QUANTITY_COST = 3;
 const COMPUTED_AMOUNT_COST = 1.2;
 const SIGN_CHANGE_COST = 4.5;
-/** A quantity line stands at most this many lines from the amount that it explains. */
-const QUANTITY_LINE_RANGE = 4;
+/** An amount far above every printed sum is a code, unless a void or return cancels it. */
+const MAX_AMOUNT_TO_SUM_RATIO = 5;
+const OUTLIER_COST = 2.5;
 
-function listNeighbours({ index }: ReceiptLine, { lines }: SolverContext): ReceiptLine[] {
-  const hasAmount = (line: ReceiptLine) => line.amounts.length > 0 && line.isInPriceColumn;
-  const above = lines.slice(Math.max(0, index - QUANTITY_LINE_RANGE), index).findLast(hasAmount);
-  const below = lines.slice(index + 1, index + 1 + QUANTITY_LINE_RANGE).find(hasAmount);
-  return [above, below].filter((line) => line !== undefined);
-}
-
-function explainsNeighbour(
-  line: ReceiptLine,
-  multiplication: Multiplication,
-  context: SolverContext,
-): boolean {
-  return listNeighbours(line, context).some(
-    ({ amounts, kind }) =>
-      kind === 'other' && isProductOf(multiplication, amounts[0]!.magnitude, context.fractionLength),
-  );
-}
-
-/** An unnamed amount needs a line without an amount next to it that can hold its name. */
-function hasName(line: ReceiptLine, { lines }: SolverContext): boolean {
-  const isNameLine = (other?: ReceiptLine) => other !== undefined && !other.isInPriceColumn;
-  return line.label.text !== '' || isNameLine(lines[line.index - 1]) || isNameLine(lines[line.index + 1]);
+/** Where a line prints its price twice and the two differ in one digit, either can be the misread one. */
+function listRepeatedPrices(
+  { numbers, amounts, pricing }: ReceiptLine,
+  { fractionLength }: SolverContext,
+): AmountCandidate[] {
+  const amount = amounts[0]!;
+  return numbers
+    .filter(
+      (token) =>
+        token.end < amount.start &&
+        fractionLength > 0 &&
+        isAmountToken(token, fractionLength) &&
+        !token.hasUnit,
+    )
+    .map((token) => ({
+      ...amount,
+      start: token.start,
+      end: token.end,
+      magnitude: toMagnitude(token.value, fractionLength),
+      cost: COMPUTED_AMOUNT_COST,
+    }))
+    .filter(
+      ({ magnitude }) =>
+        (!pricing?.unitPrice || pricing.discount > 0) &&
+        distance(String(magnitude), String(amount.magnitude)) === 1,
+    );
 }
 
 export interface ItemAnalysis {
   /** The readings as an item, before the cost of the section. */
   readings: Reading[];
-  /** The cost of leaving the line out while among the items. */
-  omissionCost: number;
-  convention?: string;
+  omission: Omission;
 }
 
 function readAmount(line: ReceiptLine, amount: AmountCandidate, baseCost: number): Reading[] {
@@ -66,6 +83,7 @@ function readAmount(line: ReceiptLine, amount: AmountCandidate, baseCost: number
     cost: baseCost + amount.cost + cost,
     source: amount,
     section: 'items',
+    convention: amount.cost > 0 ? { key: `malformed ${amount.cost}`, cost: amount.cost } : undefined,
   });
   const isReturn = line.kind === 'depositReturn' || line.kind === 'void';
   if (isReturn) return [create(-1, 0), create(1, amount.isNegative ? SIGN_CHANGE_COST : 1.5)];
@@ -77,7 +95,11 @@ function readAmount(line: ReceiptLine, amount: AmountCandidate, baseCost: number
 /** Lists the ways in which a line can be an item. They depend on the layout alone, not on the lines' roles. */
 export function analyzeItemLine(line: ReceiptLine, context: SolverContext): ItemAnalysis {
   const amount = line.amounts[0]!;
-  const keywordCost = (KEYWORD_COSTS[line.kind] ?? DEFAULT_KEYWORD_COST) * line.strength ** 2;
+  const isOutlier = line.amounts.every(
+    ({ magnitude }) => magnitude > MAX_AMOUNT_TO_SUM_RATIO * context.largestSum,
+  );
+  const keywordCost =
+    (KEYWORD_COSTS[line.kind] ?? DEFAULT_KEYWORD_COST) * line.strength ** 2 + (isOutlier ? OUTLIER_COST : 0);
   const baseCost = keywordCost + (hasName(line, context) ? 0 : UNNAMED_COST);
   const multiplication = findPrintedMultiplication(line.numbers, context.fractionLength);
   const readProduct = (cost: number): Reading[] =>
@@ -92,39 +114,33 @@ export function analyzeItemLine(line: ReceiptLine, context: SolverContext): Item
         ]
       : [];
 
-  const isUnitPrice = multiplication !== undefined && multiplication.unitPrice.start === amount.start;
+  const isUnitPrice =
+    multiplication?.unitPrice.start === amount.start || /^\s?=\s*$/.test(line.text.slice(amount.end));
   if (isUnitPrice) {
-    const isExplained = explainsNeighbour(line, multiplication, context);
-    const cost = isExplained ? MATCHED_QUANTITY_COST : UNMATCHED_QUANTITY_COST;
-    // "BISCUITS 3X  2.57" is a name and its amount.
-    const isNamedAmount = line.label.text !== '' && line.isInPriceColumn;
+    const isExplained = multiplication !== undefined && explainsNeighbour(line, multiplication, context);
+    const productCost = isExplained ? MATCHED_QUANTITY_COST : UNMATCHED_QUANTITY_COST;
+    const amountCost = line.label.text !== '' && line.isInPriceColumn ? productCost - 1 : productCost + 0.2;
     return {
-      readings: [
-        ...readAmount(line, amount, baseCost + (isNamedAmount ? cost - 1 : cost + 0.2)),
-        ...readProduct(cost),
-      ],
-      omissionCost: isExplained ? 0 : isNamedAmount ? 3 : 0.8,
+      readings: [...readAmount(line, amount, baseCost + amountCost), ...readProduct(productCost)],
+      omission: getUnitPriceOmission(line, isExplained, context),
     };
   }
 
   const columnCost = line.isInPriceColumn ? 0 : OFF_COLUMN_COST * (line.label.text === '' ? 1 : 0.5);
+  const disagreesWithProduct =
+    multiplication && !isProductOf(multiplication, amount.magnitude, context.fractionLength);
   const readings = [
     ...line.amounts.flatMap((candidate) => readAmount(line, candidate, baseCost + columnCost)),
-    ...(multiplication && !isProductOf(multiplication, amount.magnitude, context.fractionLength)
-      ? readProduct(COMPUTED_AMOUNT_COST)
-      : []),
+    ...listRepeatedPrices(line, context).flatMap((price) => readAmount(line, price, baseCost)),
+    ...(disagreesWithProduct ? readProduct(COMPUTED_AMOUNT_COST) : []),
   ];
-  const isFirmItem = line.isInPriceColumn && line.label.text !== '';
-  if (isFirmItem || amount.cost > 0.5)
-    return { readings, omissionCost: Math.max(0.3, 4 - keywordCost - 2.2 * amount.cost) };
-  if (line.label.text !== '') return { readings, omissionCost: Math.max(0.3, 1.2 - keywordCost) };
-  const repeatsAmountAbove = context.lines[line.index - 1]?.amounts[0]?.magnitude === amount.magnitude;
-  if (!line.isInPriceColumn) return { readings, omissionCost: 0.8, convention: 'unnamedOffColumn' };
-  return { readings, omissionCost: repeatsAmountAbove ? 0.3 : hasName(line, context) ? 3 : 1 };
+  return { readings, omission: getAmountOmission(line, keywordCost, context) };
 }
 
 export function listItemReadings({ readings }: ItemAnalysis, tally: Tally): Reading[] {
-  const sectionCost = tally.itemCount === 0 ? 0 : SECTION_COSTS[tally.section];
+  // A card slip with its own total can stand above the items.
+  const sectionCost =
+    SECTION_COSTS[tally.itemCount === 0 && tally.section === 'closed' ? 'subtotal' : tally.section];
   return sectionCost === 0
     ? readings
     : readings.map((reading) => ({ ...reading, cost: reading.cost + sectionCost }));

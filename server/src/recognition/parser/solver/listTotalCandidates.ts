@@ -10,6 +10,8 @@ export interface TotalCandidate {
   cost: number;
   /** True when a payment, or the same amount on another line, confirms the digits. */
   isConfirmed: boolean;
+  /** True for an unlabelled amount, which is the total only if the lines above add up to it. */
+  requiresMatch: boolean;
 }
 
 const KIND_COSTS: Partial<Record<LineKind, number>> = { amountDue: -3.5, total: -3, subtotal: 0, payment: 0 };
@@ -20,6 +22,8 @@ const REPETITION_REWARD = 0.6;
 const MAX_REPETITION_COUNT = 2;
 const TABLE_ROW_COST = 2;
 const LATER_TOTAL_COST = 2;
+/** "Balance due 0.00" usually follows the payment. */
+const ZERO_TOTAL_COST = 6;
 const FOLLOWING_ITEM_COST = 1.5;
 const MIN_STRENGTH = 0.4;
 
@@ -40,7 +44,12 @@ function countFollowingItems(lines: ReceiptLine[], position: number): number {
   const summaryPosition = followingLines.findIndex((line) => line.strength >= MIN_STRENGTH);
   return followingLines
     .slice(0, summaryPosition < 0 ? undefined : summaryPosition)
-    .filter((line) => line.isInPriceColumn && line.label.text !== '' && line.amounts[0]!.cost === 0).length;
+    .filter(
+      (line) =>
+        line.isInPriceColumn &&
+        (line.label.text !== '' || line.pricing?.unitPrice) &&
+        line.amounts[0]!.cost === 0,
+    ).length;
 }
 
 /** Lists every amount that can be the total, with the evidence that does not depend on the items. */
@@ -58,6 +67,8 @@ export function listTotalCandidates({ lines: allLines, fractionLength }: Receipt
     (line) => isKind(line, 'change') && line.amounts[0]!.cost < 1 && getMagnitude(line) > 0,
   );
   const change = changeLine ? getMagnitude(changeLine) : 0;
+
+  const largestMagnitude = Math.max(...lines.filter(({ amounts }) => amounts[0]!.cost < 1).map(getMagnitude));
 
   function weigh(position: number, magnitude: number, baseCost: number): Omit<TotalCandidate, 'source'> {
     const line = lines[position]!;
@@ -85,8 +96,14 @@ export function listTotalCandidates({ lines: allLines, fractionLength }: Receipt
       REPETITION_REWARD * Math.min(MAX_REPETITION_COUNT, repetitionCount) +
       (amountsByLine[position]!.length > 1 && fractionLength > 0 ? TABLE_ROW_COST : 0) +
       (hasLargerTotalBelow ? LATER_TOTAL_COST : 0) +
+      (magnitude === 0 ? ZERO_TOTAL_COST : 0) +
       FOLLOWING_ITEM_COST * countFollowingItems(lines, position);
-    return { line, magnitude, cost, isConfirmed: isSettled || repetitionCount > 0 };
+    const requiresMatch =
+      baseCost >= UNLABELLED_COST &&
+      line.strength < MIN_STRENGTH &&
+      !isSettled &&
+      magnitude < largestMagnitude;
+    return { line, magnitude, cost, isConfirmed: isSettled || repetitionCount > 0, requiresMatch };
   }
 
   return lines.flatMap((line, position): TotalCandidate[] => {

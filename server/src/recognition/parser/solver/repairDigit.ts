@@ -28,6 +28,8 @@ const CONFUSABLE_PAIRS = new Set([
 const UNLIKE_DIGIT_FACTOR = 0.1;
 /** Even a digit read with full confidence is wrong now and then. */
 const BASE_ERROR_PROBABILITY = 0.002;
+/** Favours a repair that gives an item the price of another line with the same name. */
+const TWIN_FACTOR = 100;
 const MIN_PLAUSIBILITY = 0.01;
 /** How many times more plausible than any other a repair must be. */
 const MIN_PLAUSIBILITY_RATIO = 4;
@@ -68,9 +70,15 @@ export function repairDigit(solution: Solution): RepairedSolution {
     if (!step.source || contribution === 0 || (step.role === 'item' && step.line.pricing?.unitPrice))
       return [];
     const magnitude = (contribution + gap) * Math.sign(contribution);
+    const hasTwin = steps.some(
+      ({ line, amount }) =>
+        amount === magnitude && line.label.text !== '' && line.label.text === step.line.label.text,
+    );
     const repairedStep = { ...step, amount: magnitude * Math.sign(step.amount) };
     return {
-      plausibility: measurePlausibility(step.line, step.source, Math.abs(contribution), magnitude),
+      plausibility:
+        measurePlausibility(step.line, step.source, Math.abs(contribution), magnitude) *
+        (hasTwin ? TWIN_FACTOR : 1),
       change: {
         steps: steps.map((other) => (other === step ? repairedStep : other)),
         repairedLineIndex: step.line.index,

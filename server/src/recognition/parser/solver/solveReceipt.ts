@@ -1,9 +1,12 @@
-import type { ReceiptLine } from '../lines/ReceiptLine';
+import { MIN_FIRM_STRENGTH } from '../lines/classifyLine';
+import type { LineKind, ReceiptLayout, ReceiptLine } from '../lines/ReceiptLine';
+import type { Country } from '../locale/countries';
 import { listDiscountReadings } from './discountReadings';
 import { analyzeItemLine, type ItemAnalysis, listItemReadings } from './itemReadings';
 import { listTotalCandidates, type TotalCandidate } from './listTotalCandidates';
+import { getMismatchCost, isSingleDigitError, MISMATCH_COST } from './mismatchCost';
 import type { Reading, Role, Section, SolverContext, Step, Tally } from './Reading';
-import { listSummaryReadings, MISMATCH_COST } from './summaryReadings';
+import { listSummaryReadings } from './summaryReadings';
 
 export interface Solution {
   /** The chosen reading of each line with an amount, down to the total. */
@@ -30,9 +33,11 @@ interface Path extends Tally {
 const BEAM_WIDTH = 160;
 const MAX_COST_SPREAD = MISMATCH_COST + 3;
 const CONVENTION_CHANGE_COST = 1.5;
+const REPEATED_CONVENTION_REBATE = 0.9;
 const CASH_ROUNDING_COST = 3;
 /** The cost of taking the sum of the items, for a photo that ends above the total. */
-const MISSING_TOTAL_COST = 9;
+const MISSING_TOTAL_COST = 10;
+const SUM_KINDS: LineKind[] = ['amountDue', 'total', 'subtotal', 'payment'];
 const SECTIONS: Section[] = ['items', 'subtotal', 'closed'];
 const OMISSION_COST_LIMITS: Record<Section, number> = { items: Infinity, subtotal: 1, closed: 0.1 };
 /** Above the first item, an amount can belong to the header. */
@@ -58,9 +63,11 @@ export function getContribution({ role, amount }: Reading): number {
 }
 
 function getCost(path: Path, { convention, role, cost }: Reading): number {
-  const establishedRole = convention === undefined ? undefined : path.roleByConvention.get(convention);
-  if (establishedRole === undefined) return cost;
-  return establishedRole === role ? Math.min(cost, 0.1) : cost + CONVENTION_CHANGE_COST;
+  const establishedRole = convention && path.roleByConvention.get(convention.key);
+  if (!convention || !establishedRole) return cost;
+  return establishedRole === role
+    ? cost - REPEATED_CONVENTION_REBATE * convention.cost
+    : cost + CONVENTION_CHANGE_COST;
 }
 
 function extendPath(path: Path, line: ReceiptLine, reading: Reading, cost: number): Path {
@@ -71,7 +78,7 @@ function extendPath(path: Path, line: ReceiptLine, reading: Reading, cost: numbe
     : role === 'discount' || role === 'saving'
       ? amount
       : 0;
-  const isNewConvention = convention !== undefined && !path.roleByConvention.has(convention);
+  const isNewConvention = convention !== undefined && !path.roleByConvention.has(convention.key);
   return {
     sum: path.sum + getContribution(reading) + gap,
     savingSum: path.savingSum + saving,
@@ -82,7 +89,7 @@ function extendPath(path: Path, line: ReceiptLine, reading: Reading, cost: numbe
     cost,
     gap: path.gap + gap,
     roleByConvention: isNewConvention
-      ? new Map(path.roleByConvention).set(convention, role)
+      ? new Map(path.roleByConvention).set(convention.key, role)
       : path.roleByConvention,
     last: { line, reading, previous: path },
   };
@@ -95,10 +102,11 @@ function listReadings(
   context: SolverContext,
 ): Reading[] {
   const omissionCost = Math.min(
-    item.omissionCost * (tally.itemCount === 0 ? HEADER_OMISSION_FACTOR : 1),
+    item.omission.cost * (tally.itemCount === 0 ? HEADER_OMISSION_FACTOR : 1),
     OMISSION_COST_LIMITS[tally.section],
   );
-  const isReduction = line.amounts[0]!.isNegative || (line.kind !== 'other' && line.strength > 0.6);
+  const isReduction =
+    (line.amounts[0]!.isNegative && line.isInPriceColumn) || (line.kind !== 'other' && line.strength > 0.6);
   const keywordOmissionCost = tally.section === 'items' && tally.itemCount > 0 ? 2.5 : 1;
   return [
     ...listItemReadings(item, tally),
@@ -111,7 +119,8 @@ function listReadings(
         isReduction && tally.section !== 'closed' && line.amounts[0]!.cost < 1
           ? Math.max(omissionCost, keywordOmissionCost)
           : omissionCost,
-      convention: item.convention,
+      convention:
+        item.omission.key === undefined ? undefined : { key: item.omission.key, cost: omissionCost },
     },
   ];
 }
@@ -164,9 +173,18 @@ function endPath(
   if (hasTerms && total % step === 0 && Math.abs(difference) < step) {
     return { ...ending, cashRounding: difference, cost: ending.cost + CASH_ROUNDING_COST };
   }
-  const relativeError = Math.min(1, Math.abs(difference) / Math.max(1, Math.abs(total)));
-  const mismatchCost = hasTerms ? MISMATCH_COST + relativeError : MISMATCH_COST * 0.75;
+  if (totalCandidate.requiresMatch && !isSingleDigitError(difference, total))
+    return { ...ending, cost: Infinity };
+
+  const mismatchCost = getMismatchCost(difference, total);
   return { ...ending, gap: path.gap + difference, cost: total === 0 ? Infinity : ending.cost + mismatchCost };
+}
+
+function findLargestSum(lines: ReceiptLine[]): number {
+  const sums = lines.filter(
+    ({ kind, strength }) => SUM_KINDS.includes(kind) && strength >= MIN_FIRM_STRENGTH,
+  );
+  return Math.max(0, ...sums.flatMap(({ amounts }) => amounts.map(({ magnitude }) => magnitude))) || Infinity;
 }
 
 function listSteps(path: Path): Step[] {
@@ -180,7 +198,8 @@ function listSteps(path: Path): Step[] {
  * Chooses a reading of each line and a total, so that the readings are likely and add up to the total.
  * It is a beam search over the lines from top to bottom, whose state is the running sum.
  */
-export function solveReceipt(context: SolverContext): Solution {
+export function solveReceipt(layout: ReceiptLayout, country: Country): Solution {
+  const context = { ...layout, country, largestSum: findLargestSum(layout.lines) };
   const totalCandidates = listTotalCandidates(context);
   let paths = [EMPTY_PATH];
   let best: Ending | undefined;

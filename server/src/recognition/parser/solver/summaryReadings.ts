@@ -1,8 +1,9 @@
+import { MIN_FIRM_STRENGTH } from '../lines/classifyLine';
 import type { AmountCandidate, ReceiptLine } from '../lines/ReceiptLine';
+import { getMismatchCost } from './mismatchCost';
+import { getKeywordCost } from './keywordCost';
 import type { Reading, Section, SolverContext, Tally } from './Reading';
 
-/** The cost of a printed sum that the lines above it do not add up to. */
-export const MISMATCH_COST = 8;
 const MATCH_REWARD = 1;
 /** No tax is a larger share of the sum than this. */
 const MAX_TAX_RATE = 0.35;
@@ -11,7 +12,7 @@ const MAX_ROUNDING = 100;
 
 function readCheckpoint(line: ReceiptLine, amount: AmountCandidate, tally: Tally): Reading[] {
   const section: Section = line.kind === 'subtotal' ? 'subtotal' : 'closed';
-  const keywordCost = 2 * (1 - line.strength) + amount.cost;
+  const keywordCost = getKeywordCost(line) + amount.cost;
   const checkpoint = { role: 'checkpoint', amount: amount.magnitude, source: amount, section } as const;
   if (tally.itemCount > 0 && [Math.abs(tally.sum), tally.sum + tally.savingSum].includes(amount.magnitude)) {
     return [{ ...checkpoint, cost: Math.min(keywordCost, 1) - MATCH_REWARD }];
@@ -24,7 +25,7 @@ function readCheckpoint(line: ReceiptLine, amount: AmountCandidate, tally: Tally
     section: tally.section === 'items' ? 'subtotal' : tally.section,
   };
   if (amount.magnitude === 0) return [{ role: 'ignored', amount: 0, cost: 0 }];
-  const mismatchCost = tally.itemCount === 0 ? MISMATCH_COST / 2 : MISMATCH_COST;
+  const mismatchCost = getMismatchCost(amount.magnitude - tally.sum, amount.magnitude);
   return [
     skipped,
     { ...checkpoint, cost: keywordCost + mismatchCost - 0.5, gap: amount.magnitude - tally.sum },
@@ -37,7 +38,7 @@ function readTax(
   tally: Tally,
   context: SolverContext,
 ): Reading[] {
-  const keywordCost = 2 * (1 - line.strength);
+  const keywordCost = getKeywordCost(line);
   const isLikelyAdded =
     line.kind === 'tax' && context.country.isTaxAdded === true && tally.section !== 'closed';
   const included: Reading = { role: 'ignored', amount: 0, cost: keywordCost + (isLikelyAdded ? 0.7 : 0) };
@@ -90,7 +91,7 @@ function readAmount(
   tally: Tally,
   context: SolverContext,
 ): Reading[] {
-  const keywordCost = 2 * (1 - line.strength);
+  const keywordCost = getKeywordCost(line);
   switch (line.kind) {
     case 'amountDue':
     case 'total':
@@ -118,7 +119,7 @@ function readAmount(
           role: 'ignored',
           amount: 0,
           cost: keywordCost + amount.cost,
-          section: tally.itemCount > 0 ? 'closed' : undefined,
+          section: line.strength >= MIN_FIRM_STRENGTH ? 'closed' : undefined,
         },
       ];
     case 'note':

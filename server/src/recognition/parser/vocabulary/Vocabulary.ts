@@ -34,6 +34,8 @@ export interface Vocabulary {
   itemCount: string;
   /** Labels an amount that is no part of the receipt's arithmetic. */
   note: string;
+  /** Labels of codes and fiscal attributes that stand between the lines of an item. */
+  itemDetail: string;
   columnHeader: string;
   /** Headings that group items. */
   department: string;

@@ -1,6 +1,8 @@
 import { type Language, LANGUAGES } from '@tallyroll/common/languages';
 import { distance } from 'fastest-levenshtein';
 
+import { computeSum } from '../../ocr/statistics';
+import { countLetters } from '../lines/textLine';
 import { ENGLISH_VOCABULARY } from './english';
 import { FRENCH_VOCABULARY } from './french';
 import { GERMAN_VOCABULARY } from './german';
@@ -101,6 +103,13 @@ export function createKeywordFinder(languages: Language[]): KeywordFinder {
     INTERNATIONAL_VOCABULARY,
   ]);
   const longKeywords = [...table.keys()].filter((keyword) => keyword.length >= MIN_LENGTH_FOR_ONE_EDIT);
+  // These are too short to tolerate an error, except on a line with no other word.
+  const shortTotalKeywords = [...table]
+    .filter(
+      ([keyword, kinds]) =>
+        keyword.length === MIN_LENGTH_FOR_ONE_EDIT - 1 && (kinds.has('total') || kinds.has('amountDue')),
+    )
+    .map(([keyword]) => keyword);
   const affixKeywords = longKeywords
     .filter((keyword) => keyword.length >= MIN_AFFIX_LENGTH)
     .filter((keyword) => AFFIX_KINDS.some((kind) => table.get(keyword)!.has(kind)))
@@ -135,6 +144,9 @@ export function createKeywordFinder(languages: Language[]): KeywordFinder {
     if (exactPhrase) return { ...exactPhrase, kinds: findExactKinds(exactPhrase.skeleton)!, isExact: true };
 
     const word = phrases.at(-1)!;
+    const shortTotal =
+      words.length === 1 && shortTotalKeywords.find((keyword) => distance(keyword, word.skeleton) === 1);
+    if (shortTotal) return { ...word, skeleton: shortTotal, kinds: table.get(shortTotal)!, isExact: false };
     const affix = affixKeywords.find(
       (keyword) => word.skeleton.startsWith(keyword) || word.skeleton.endsWith(keyword),
     );
@@ -159,4 +171,15 @@ export function hasKeyword(matches: KeywordMatch[], ...kinds: KeywordKind[]): bo
 
 export function hasExactKeyword(matches: KeywordMatch[], ...kinds: KeywordKind[]): boolean {
   return matches.some((match) => match.isExact && kinds.some((kind) => match.kinds.has(kind)));
+}
+
+/** Returns the share of a line's letters that belong to keywords of `kinds`. */
+export function measureKeywordShare(
+  line: { text: string; keywords: KeywordMatch[] },
+  ...kinds: KeywordKind[]
+): number {
+  const letterCounts = line.keywords
+    .filter((keyword) => hasKeyword([keyword], ...kinds))
+    .map(({ start, end }) => countLetters(line.text.slice(start, end)));
+  return computeSum(letterCounts) / Math.max(1, countLetters(line.text));
 }

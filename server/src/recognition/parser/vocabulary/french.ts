@@ -39,7 +39,7 @@ export const FRENCH_VOCABULARY: Vocabulary = {
     textile, poissonnerie, traiteur, parfumerie, droguerie, alimentaire, sur place, à emporter`,
   metadata: `tél, téléphone, fax, caisse, caissier, caissière, vendeur, opérateur, hôtesse, serveur, ticket,
     facture, table, couverts, heure, siret, siren, naf, ape, rcs, tva intra, merci, bienvenue, bonjour,
-    à bientôt, ouvert, horaires, lundi, samedi, dimanche, client, duplicata, pompe, vente`,
+    à bientôt, ouvert, horaires, lundi, samedi, dimanche, client, duplicata, vente`,
   address: 'rue, avenue, av, boulevard, bd, route, place, chemin, quai, allée, cedex, zac, centre commercial',
   legalForm: 'sarl, sas, sa, eurl, snc, sasu, sprl',
   business: `restaurant, brasserie, pharmacie, supermarché, marché, café, hôtel, station, tabac, librairie,
@@ -47,4 +47,5 @@ export const FRENCH_VOCABULARY: Vocabulary = {
   greeting: 'bienvenue chez, bienvenue à, bienvenue au, merci d avoir choisi',
   date: 'date, le',
   otherDate: 'expiration, expire, valable, jusqu au, validité, échéance, avant le',
+  itemDetail: 'réf, ean, code barre, pompe, no art, n art',
 };

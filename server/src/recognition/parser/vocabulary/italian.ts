@@ -42,4 +42,5 @@ export const ITALIAN_VOCABULARY: Vocabulary = {
   greeting: 'benvenuti da, benvenuto da, grazie per aver scelto',
   date: 'data, del',
   otherDate: 'scadenza, scade, valido, fino al, entro',
+  itemDetail: 'cod, ean, erogatore',
 };

@@ -47,4 +47,5 @@ export const PORTUGUESE_VOCABULARY: Vocabulary = {
   greeting: 'bem vindo ao, bem vindo à, bem vindos ao',
   date: 'data, emissão, data de emissão',
   otherDate: 'válido, validade, até, vencimento, expira',
+  itemDetail: 'ean, sku, bico',
 };

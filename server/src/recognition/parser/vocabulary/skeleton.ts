@@ -41,8 +41,9 @@ export interface Word {
   end: number;
 }
 
-/** A single digit counts as a misread letter only inside a word, or before at least three letters. */
-const WORD_PATTERN = /(?:(?<![\d.,])[01345](?=\p{L}{3}))?\p{L}+(?:(?:\d|00)\p{L}+)*/gu;
+/** A single digit counts as a misread letter only inside a word, or before at least three letters. "000" is "ООО". */
+const WORD_PATTERN =
+  /(?<![\d.,] ?)000(?= ?["«\p{Script=Cyrillic}])|(?:(?<![\d.,])[01345](?=\p{L}{3}))?\p{L}+(?:(?:\d|00)\p{L}+)*/gu;
 
 export function splitWords(text: string): Word[] {
   return [...text.matchAll(WORD_PATTERN)].map((match) => ({

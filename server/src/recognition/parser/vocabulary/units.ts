@@ -5,7 +5,7 @@ export const MEASURE_UNIT =
   '(?:k[g9q]s?|[l1i]bs?|oz|gr?|ml|cl|lts?|ltrs?|lit(?:er|re|ro|ri)s?|l|gal(?:lons?)?|k[rг]|к[гr]|гр?|мл|л)';
 
 export const PIECE_UNIT =
-  '(?:st[uü]ck|stk?|pcs?|pkts?|pce|pz|ea|each|units?|unid|und?|uds?|u|cx|pct|шт|wt|уп|пач|бут|порц)';
+  '(?:st[uü]ck|stk?|pcs?|qty|pkts?|pce|pz|ea|each|units?|unid|und?|uds?|u|cx|pct|шт|wt|уп|пач|бут|порц)';
 
 export const UNIT = `(?:${MEASURE_UNIT}|${PIECE_UNIT})(?!\\p{L})\\.?`;
 
