@@ -27,12 +27,22 @@ function createRehydrationGuard(onError: (error: unknown) => void): Middleware {
   };
 }
 
+/** Before onboarding there is nothing to keep, so "Delete all data" leaves no key behind. */
+function isFreshInstall(state: StoredState): boolean {
+  const settings = state.settings as RootState['settings'] | undefined;
+  return settings?.installId === null && settings.retiredInstallIds.length === 0;
+}
+
 /** Loads the stored state and starts the listeners. If loading fails, it rejects and writes nothing. */
 export async function loadStore(services: Services): Promise<AppStore> {
   const stateStorage = createStateStorage(services.keyValueStore);
-  const writeQueue = createWriteQueue(stateStorage.writeState, (isWritten) => {
-    store.dispatch(writeSettled(isWritten));
-  });
+  const writeQueue = createWriteQueue(
+    (state: StoredState) =>
+      isFreshInstall(state) ? stateStorage.removeState() : stateStorage.writeState(state),
+    (isWritten) => {
+      store.dispatch(writeSettled(isWritten));
+    },
+  );
   const persistConfig: PersistConfig<RootState> & { deserialize: boolean } = {
     key: 'state',
     version: FORMAT_VERSION,
@@ -45,7 +55,7 @@ export async function loadStore(services: Services): Promise<AppStore> {
       getItem: stateStorage.readState,
       // redux-persist reuses the object that it passes, so the queue gets a copy.
       setItem: async (_key, state: StoredState) => writeQueue.enqueue({ ...state }),
-      removeItem: async () => writeQueue.enqueue({}),
+      removeItem: stateStorage.removeState,
     },
   };
   const context: StoreContext = {

@@ -76,9 +76,13 @@ export class AppDriver {
     return this.page.getByRole('textbox', { name: label, exact: true });
   }
 
+  /** Presses the button with exactly this name, or else one whose name contains it. */
   async pressButton(name: string | RegExp): Promise<void> {
+    await this.getButton(name).first().waitFor();
+    const exactMatches = this.page.getByRole('button', { name, exact: true });
+    const matches = (await exactMatches.count()) > 0 ? exactMatches : this.getButton(name);
     // A sheet comes last in the document and covers the screen's own buttons.
-    await this.getButton(name).last().click();
+    await matches.last().click();
   }
 
   async selectOption(name: string | RegExp): Promise<void> {

@@ -6,11 +6,7 @@ import { selectAccounts } from '../../store/accounts/accountsSlice';
 import { IconTile } from '../ui/IconTile';
 import { OptionSheet, type PickerProps } from '../ui/OptionSheet';
 
-export function AccountSheet({
-  hiddenIds = [],
-  title,
-  ...props
-}: PickerProps<string> & { hiddenIds?: readonly string[] }) {
+export function AccountSheet({ hiddenIds = [], title, ...props }: PickerProps<string>) {
   const { t } = useTranslation();
   const options = useAppSelector(selectAccounts)
     .filter(({ id }) => !hiddenIds.includes(id))

@@ -4,11 +4,7 @@ import { useCategories } from '../../hooks/useCategories';
 import { CategoryTile } from '../CategoryTile';
 import { OptionSheet, type PickerProps } from '../ui/OptionSheet';
 
-export function CategorySheet({
-  hiddenIds = [],
-  title,
-  ...props
-}: PickerProps<string> & { hiddenIds?: readonly string[] }) {
+export function CategorySheet({ hiddenIds = [], title, ...props }: PickerProps<string>) {
   const { t } = useTranslation();
   const options = useCategories()
     .categories.filter(({ id }) => !hiddenIds.includes(id))

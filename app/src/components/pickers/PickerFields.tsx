@@ -18,6 +18,7 @@ interface PickerFieldProps<Value> extends Partial<FieldProps> {
   value: Value;
   /** Replaces the usual text for `value`. */
   valueLabel?: string;
+  hiddenIds?: readonly string[];
   onChange(value: Value): void;
 }
 
@@ -26,6 +27,7 @@ export function PickerField<Value>({
   Picker,
   value,
   valueLabel,
+  hiddenIds,
   onChange,
   ...fieldProps
 }: PickerFieldProps<Value> & {
@@ -38,7 +40,13 @@ export function PickerField<Value>({
     <>
       <SelectField {...fieldProps} value={valueLabel} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Picker title={fieldProps.label} value={value} onSelect={onChange} onClose={() => setIsOpen(false)} />
+        <Picker
+          hiddenIds={hiddenIds}
+          title={fieldProps.label}
+          value={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -52,6 +52,8 @@ export interface PickerProps<Value> {
   onSelect(value: Value): void;
   onClose(): void;
   title?: string;
+  /** The accounts or categories to leave out. */
+  hiddenIds?: readonly string[];
 }
 
 /** A sheet that picks one of a few options. */

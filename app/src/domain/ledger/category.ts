@@ -33,7 +33,7 @@ export const categorySchema = z.object({
   icon: z.string(),
   color: z.enum(CATEGORY_COLORS),
   isSystem: z.boolean(),
-  /** Categories nest one level deep. Income is neither a parent nor a child. */
+  /** Categories nest one level deep. Income and Other are neither parents nor children. */
   parentId: z.string().nullable(),
 });
 export type Category = z.infer<typeof categorySchema>;
@@ -64,6 +64,11 @@ export const SYSTEM_CATEGORIES: Category[] = CATEGORY_KEYS.map((key) => ({
   parentId: null,
   ...SYSTEM_CATEGORY_STYLES[key],
 }));
+
+/** Other takes what nothing else does, and Income defines what is not spending, so neither can be deleted. */
+export function isProtectedCategory(categoryId: string): boolean {
+  return categoryId === OTHER_CATEGORY_ID || categoryId === INCOME_CATEGORY_ID;
+}
 
 /** Returns `categoryIds` together with the ids of their child categories. */
 export function expandCategoryIds(categoryIds: readonly string[], categories: readonly Category[]): string[] {

@@ -14,6 +14,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useRestoreBackup } from '../../hooks/useRestoreBackup';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { settingsChanged } from '../../store/settings/settingsSlice';
@@ -31,6 +32,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const dispatch = useAppDispatch();
   const language = useLanguage();
   const hasIllustration = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  const { isRestoring, restoreFromFile } = useRestoreBackup();
   const [isPickingLanguage, setIsPickingLanguage] = useState(false);
 
   return (
@@ -71,6 +73,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           />
         ))}
       </ListCard>
+      <Button
+        label={t('onboarding.restoreBackup')}
+        variant="link"
+        isCompact
+        isBusy={isRestoring}
+        onPress={restoreFromFile}
+      />
       {isPickingLanguage && (
         <LanguageSheet
           value={language}

@@ -1,8 +1,25 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileAccess } from '../FileAccess';
+import { PHOTO_DIRECTORY_NAME } from './createDevicePhotoStore';
+
+const EXPORT_DIRECTORY_NAME = 'exports';
+/** Ours, then those that the Expo modules create. The rest of the cache is the system's and holds no user data. */
+const CACHE_DIRECTORY_NAMES = [
+  EXPORT_DIRECTORY_NAME,
+  PHOTO_DIRECTORY_NAME,
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+];
+
+function deleteCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+}
 
 export function createDeviceFileAccess(): FileAccess {
   return {
@@ -22,14 +39,15 @@ export function createDeviceFileAccess(): FileAccess {
       };
     },
     async shareFile({ name, mimeType, text }) {
-      // The file stays in the cache, because on Android the receiving app reads it after shareAsync resolves.
-      const file = new File(Paths.cache, name);
-      file.create({ overwrite: true });
+      // The file stays until the next export, because on Android the receiving app reads it after shareAsync resolves.
+      deleteCacheDirectory(EXPORT_DIRECTORY_NAME);
+      const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
+      file.create({ intermediates: true });
       file.write(text);
       await shareAsync(file.uri, { mimeType });
     },
     async clearCache() {
-      for (const entry of Paths.cache.list()) entry.delete();
+      CACHE_DIRECTORY_NAMES.forEach(deleteCacheDirectory);
     },
   };
 }

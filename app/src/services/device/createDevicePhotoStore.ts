@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoStore } from '../PhotoStore';
 import { encodePhoto } from './encodePhoto';
 
+export const PHOTO_DIRECTORY_NAME = 'receipts';
 const EXTENSION = '.jpg';
 
 function deleteFile(file: File): void {
@@ -11,7 +12,7 @@ function deleteFile(file: File): void {
 
 export function createDevicePhotoStore(): PhotoStore {
   // The cache directory is left out of device backups.
-  const directory = new Directory(Paths.cache, 'receipts');
+  const directory = new Directory(Paths.cache, PHOTO_DIRECTORY_NAME);
   const getFile = (scanId: string) => new File(directory, scanId + EXTENSION);
 
   return {

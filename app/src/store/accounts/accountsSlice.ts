@@ -8,6 +8,10 @@ export const accountsSlice = createSlice({
   initialState: [] as Account[],
   reducers: {
     accountSaved: (accounts, { payload }: PayloadAction<Account>) => saveEntity(accounts, payload),
+    defaultAccountChosen: (accounts, { payload: accountId }: PayloadAction<string>) => [
+      ...accounts.filter(({ id }) => id === accountId),
+      ...accounts.filter(({ id }) => id !== accountId),
+    ],
     /** Slices that refer to the account move their references to `replacementId`. */
     accountDeleted: (accounts, { payload }: PayloadAction<{ accountId: string; replacementId: string }>) =>
       accounts.filter(({ id }) => id !== payload.accountId),
@@ -20,5 +24,5 @@ export const accountsSlice = createSlice({
   },
 });
 
-export const { accountSaved, accountDeleted } = accountsSlice.actions;
+export const { accountSaved, defaultAccountChosen, accountDeleted } = accountsSlice.actions;
 export const { selectAccounts, selectAccount, selectDefaultAccount } = accountsSlice.selectors;

@@ -16,6 +16,8 @@ export interface StateStorage {
   readState(): Promise<StoredState | undefined>;
   /** Stores `state` whole or not at all. Calls must not overlap. */
   writeState(state: StoredState): Promise<void>;
+  /** Removes every key, the manifest first. */
+  removeState(): Promise<void>;
 }
 
 /**
@@ -82,6 +84,12 @@ export function createStateStorage(keyValueStore: KeyValueStore): StateStorage {
       );
       storedParts = parts;
       storedKeysByPart = keysByPart;
+      await removeUnlistedKeys();
+    },
+
+    async removeState() {
+      storedKeysByPart = {};
+      await keyValueStore.multiRemove([MANIFEST_KEY]);
       await removeUnlistedKeys();
     },
   };

@@ -128,3 +128,12 @@ test('moves a draft off a deleted account', async () => {
 
   expect(getDraft(store, 'scan-0').accountId).toBe('checking');
 });
+
+test('does not apply an Income rule to a purchase', async () => {
+  const rules = [{ id: 'salary', pattern: 'REWE', matchField: 'merchant', categoryId: 'income' }];
+  const { store } = await createTestStore({ rules, scans: buildScansState([CANNED_RECEIPT]) });
+
+  store.dispatch(saveScan('scan-0'));
+
+  expect(listTransactions(store.getState().ledger)[0].categoryId).toBe('groceries');
+});

@@ -6,6 +6,8 @@ import { z } from 'zod';
 export const settingsStateSchema = z.object({
   /** Null until onboarding has finished. */
   installId: z.string().nullable(),
+  /** Ids from before "Delete all data" whose scan count the server has yet to delete. */
+  retiredInstallIds: z.array(z.string()),
   /** Null follows the device's language. */
   language: z.enum(LANGUAGES).nullable(),
   baseCurrency: currencyCodeSchema,
@@ -17,6 +19,7 @@ export type SettingsState = z.infer<typeof settingsStateSchema>;
 
 const initialState: SettingsState = {
   installId: null,
+  retiredInstallIds: [],
   language: null,
   baseCurrency: 'USD',
   hasAcceptedPhotoNotice: false,
@@ -31,6 +34,9 @@ export const settingsSlice = createSlice({
       ...state,
       ...payload,
     }),
+    quotaDeleted(state, { payload: installId }: PayloadAction<string>) {
+      state.retiredInstallIds = state.retiredInstallIds.filter((id) => id !== installId);
+    },
   },
   selectors: {
     selectSettings: (settings) => settings,
@@ -41,6 +47,6 @@ export const settingsSlice = createSlice({
   },
 });
 
-export const { settingsChanged } = settingsSlice.actions;
+export const { settingsChanged, quotaDeleted } = settingsSlice.actions;
 export const { selectSettings, selectInstallId, selectIsOnboarded, selectLanguage, selectBaseCurrency } =
   settingsSlice.selectors;
