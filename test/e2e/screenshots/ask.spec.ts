@@ -14,7 +14,10 @@ test('ask', async ({ app, capture, page, server, t }) => {
   await app.getText(t('ask.insights.savings.detail')).scrollIntoViewIfNeeded();
   await capture('ask-insights-end');
 
-  for (const key of ['item', 'merchants', 'count'] as const) {
+  // The sample's items have English names.
+  await askQuestion({ app, server, t }, 'How much on olive oil and bananas this year?');
+  await capture('ask-answer-item');
+  for (const key of ['merchants', 'count'] as const) {
     await askQuestion({ app, server, t }, t(`ask.examples.${key}`));
     await page.getByTestId('answer-figure').waitFor();
     await capture(`ask-answer-${key}`);

@@ -105,6 +105,11 @@ describe('other aggregates', () => {
     expect(askQuestion('How much do I spend per month?', rents).figure).toBe(90_000);
   });
 
+  it('keeps the period of an average that ends before the records begin', () => {
+    const { filter } = askQuestion('Average per month in 2024', buildPurchases(500));
+    expect(filter).toMatchObject({ startDate: '2024-01-01', endDate: '2024-12-31' });
+  });
+
   it('averages per day over the days that have passed', () => {
     const transactions = [buildTransaction({ date: '2026-03-01', amount: -1900 })];
     expect(askQuestion('Average per day this month', transactions).figure).toBe(100);

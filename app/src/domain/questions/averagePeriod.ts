@@ -31,6 +31,9 @@ export function getCoveredRange(
   const firstMonth = listMonths(ledger).at(-1) ?? getMonth(today);
   const isMonthly = unit === 'month' || unit === 'year';
   const firstDate = isMonthly ? `${firstMonth}-01` : (ledger[firstMonth]?.at(-1)?.date ?? today);
+  if (range.endDate && range.endDate < firstDate)
+    return { startDate: range.startDate ?? range.endDate, endDate: range.endDate };
+
   const startDate = range.startDate && range.startDate > firstDate ? range.startDate : firstDate;
   if (range.endDate && range.endDate <= today) return { startDate, endDate: range.endDate };
 

@@ -1,22 +1,26 @@
 import type { Scope } from './resolveScope';
-import { createItemMatcher } from './termMatchers';
+import { createItemMatcher, type TextMatcher } from './termMatchers';
 import type { DateRange } from '../calendar/calendarDates';
 import { type Category, expandCategoryIds, INCOME_CATEGORY_ID } from '../ledger/category';
 import { type Ledger, listTransactions } from '../ledger/ledger';
-import { getBankDescription } from '../ledger/transaction';
+import type { LineItem, Transaction } from '../ledger/transaction';
 import type { TransactionFilter } from '../ledger/transactionFilter';
+
+function isDescribedBy({ merchant, note, origins }: Transaction, isMatch: TextMatcher): boolean {
+  if (isMatch(merchant) || (note && isMatch(note))) return true;
+  return origins.some(({ source, description }) => source === 'statement' && isMatch(description));
+}
 
 /** Finds `terms` among the items of receipts, and in the merchant, description and note of other purchases. */
 function findItemTerms(terms: string[], ledger: Ledger, range: Partial<DateRange>) {
   const isMatch = createItemMatcher(terms);
   const transactionIds: string[] = [];
   const itemNames = new Set<string>();
+  const isMatchingItem = ({ name }: LineItem) => isMatch(name);
   for (const transaction of listTransactions(ledger, range)) {
-    const { id, merchant, note = '', receipt } = transaction;
-    const items = receipt?.items.filter(({ name }) => isMatch(name));
-    items?.forEach(({ name }) => itemNames.add(name));
-    if (items?.length || isMatch(merchant) || isMatch(note) || isMatch(getBankDescription(transaction) ?? ''))
-      transactionIds.push(id);
+    const items = transaction.receipt?.items.filter(isMatchingItem);
+    if (items?.length) items.forEach(({ name }) => itemNames.add(name));
+    if (items?.length || isDescribedBy(transaction, isMatch)) transactionIds.push(transaction.id);
   }
   return { transactionIds, itemNames: [...itemNames] };
 }

@@ -1,6 +1,7 @@
 import type { GroupBy } from '@tallyroll/common/api/ask';
 
-import { splitByCategory, splitByItem } from '../ledger/spending';
+import { INCOME_CATEGORY_ID } from '../ledger/category';
+import { splitByItem } from '../ledger/spending';
 import type { TransactionFilter } from '../ledger/transactionFilter';
 import { getMerchantKey } from '../merchants/getMerchantKey';
 import type { TransactionMatch } from '../search/filterTransactions';
@@ -17,31 +18,29 @@ export interface MatchGroup {
   filter: TransactionFilter;
 }
 
-function splitMatch({ transaction, amount, items }: TransactionMatch) {
-  if (items) {
-    const parts = splitByItem(transaction).filter(({ item }) => items.includes(item));
-    return parts.map(({ item, amount: itemAmount }) => ({ categoryId: item.categoryId, amount: itemAmount }));
-  }
-  return transaction.receipt
-    ? splitByCategory(transaction)
-    : [{ categoryId: transaction.categoryId, amount }];
-}
-
 function groupByCategory(matches: readonly TransactionMatch[]): MatchGroup[] {
   const groups = new Map<string, MatchGroup>();
-  for (const match of matches) {
-    splitMatch(match).forEach(({ categoryId, amount }, index, parts) => {
-      const group = groups.get(categoryId) ?? {
-        key: categoryId,
-        categoryId,
-        merchant: '',
-        amount: 0,
-        transactionCount: 0,
-        filter: { categoryIds: [categoryId] },
-      };
-      group.amount += amount;
-      if (parts.findIndex((part) => part.categoryId === categoryId) === index) group.transactionCount += 1;
+  const lastMatchByCategoryId = new Map<string, TransactionMatch>();
+  function addAmount(match: TransactionMatch, categoryId: string, amount: number): void {
+    let group = groups.get(categoryId);
+    if (!group) {
+      const filter = { categoryIds: [categoryId] };
+      group = { key: categoryId, categoryId, merchant: '', amount: 0, transactionCount: 0, filter };
       groups.set(categoryId, group);
+    }
+    group.amount += amount;
+    // Several items of one receipt are one transaction.
+    if (lastMatchByCategoryId.get(categoryId) !== match) group.transactionCount += 1;
+    lastMatchByCategoryId.set(categoryId, match);
+  }
+
+  for (const match of matches) {
+    const { transaction, items } = match;
+    const parts =
+      transaction.receipt && transaction.categoryId !== INCOME_CATEGORY_ID ? splitByItem(transaction) : [];
+    if (parts.length === 0) addAmount(match, transaction.categoryId, match.amount);
+    parts.forEach(({ item, amount }) => {
+      if (!items || items.includes(item)) addAmount(match, item.categoryId, amount);
     });
   }
   return [...groups.values()];

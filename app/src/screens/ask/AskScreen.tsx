@@ -40,7 +40,8 @@ function PremiumAskScreen() {
     </TabHeader>
   );
   return (
-    <Screen header={header}>
+    // The key scrolls each new answer to its top.
+    <Screen key={request?.question} header={header}>
       <OfflineBanner />
       {request ? <QuestionResult request={request} onAsk={askQuestion} /> : <InsightsSection />}
     </Screen>
