@@ -7,7 +7,7 @@ import { Banner } from './ui/Banner';
 import { flushStorage } from '../store/persistence/flushStorage';
 import { selectHasWriteFailed } from '../store/runtime/runtimeSlice';
 
-const TITLE_ROW_HEIGHT = 60;
+const TITLE_ROW_HEIGHT = 76;
 
 /** Floats over every screen, below its title, for as long as changes are in memory only. */
 export function WriteFailureBanner() {
@@ -16,7 +16,10 @@ export function WriteFailureBanner() {
   const { top } = useSafeAreaInsets();
   if (!useAppSelector(selectHasWriteFailed)) return null;
   return (
-    <View className="absolute inset-x-4" style={{ top: top + TITLE_ROW_HEIGHT }}>
+    <View
+      className="absolute inset-x-4 rounded-[13px] border border-danger"
+      style={{ top: top + TITLE_ROW_HEIGHT }}
+    >
       <Banner
         icon="warning"
         tone="danger"
