@@ -7,7 +7,7 @@ type SpellingRule = [pattern: RegExp, replacement: string];
 const GENERAL_RULES: SpellingRule[] = [
   [new RegExp(UNREAD_INK, 'g'), ''],
   [/×/g, 'x'],
-  [/(?<=\d\d)О/g, '0'],
+  [/(?<=\dО?)[Оо]/g, '0'],
   // Tesseract reads the А of many receipt fonts as Д, which does not occur between these consonants.
   [/(?<=[БВГДЖЗКМПСТФХЦЧШ])Д(?=[БГДЖЗКЛНПСТФХЦЧШ]|(?<=[КЧ]Д)(?!\p{L}))/gu, 'А'],
   [

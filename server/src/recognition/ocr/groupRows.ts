@@ -1,29 +1,19 @@
 import type { TextRow, TextSegment } from '../textRow';
-import { rotatePoint, type Point, type TextBox } from './geometry';
+import { rotatePoint, type TextBox } from './geometry';
 import { COLUMN_GAP, findMatches, getText, type Reading, type RecognizedBox } from './reading';
 import { computeMean } from './statistics';
-import { estimateLocalAngle, isLongBox } from './textDirection';
+import { alignRightColumn } from './alignRightColumn';
+import { flattenBoxes } from './flattenBoxes';
 
 /** A box in the coordinates of the upright receipt. */
 interface PageBox extends TextBox {
   reading: Reading;
 }
 
-const PROJECTION_STEP_COUNT = 6;
 /** Boxes share a row if their centres differ by less than this share of their height. */
 const MAX_ROW_OFFSET = 0.45;
 /** Matches the text between column gaps, without its outer spaces. */
 const SEGMENT_PATTERN = new RegExp(`\\S([^${COLUMN_GAP}]*\\S)?`, 'g');
-
-/** Follows the text direction from `start` to `targetX` and returns the y there, which undoes skew and curl. */
-function projectY(lines: TextBox[], start: Point, targetX: number): number {
-  const step = (targetX - start.x) / PROJECTION_STEP_COUNT;
-  let y = start.y;
-  for (let index = 0; index < PROJECTION_STEP_COUNT; index++) {
-    y += step * Math.tan(estimateLocalAngle(lines, { x: start.x + step * (index + 0.5), y }));
-  }
-  return y;
-}
 
 function isStacked(first: TextBox, second: TextBox): boolean {
   const overlap = (first.width + second.width) / 2 - Math.abs(first.x - second.x);
@@ -60,10 +50,8 @@ export function groupRows(recognizedBoxes: RecognizedBox[], pageAngle: number): 
       angle: box.angle - pageAngle,
       reading,
     }));
-  const lines = boxes.filter(isLongBox);
-  if (lines.length === 0) return [];
-  const centerX = computeMean(lines.map(({ x }) => x));
-  const flattenedBoxes = boxes.map((box) => ({ ...box, y: projectY(lines, box, centerX) }));
+  if (boxes.length === 0) return [];
+  const flattenedBoxes = alignRightColumn(flattenBoxes(boxes));
 
   const rows: PageBox[][] = [];
   for (const box of flattenedBoxes.sort((upper, lower) => upper.y - lower.y)) {

@@ -14,7 +14,7 @@ import {
 import type { GrayImage } from './grayImage';
 import { CLASSIFIER_WIDTH, LINE_HEIGHT, type PaddleModels } from './paddleModels';
 import { clampValue, computeMean, computeSum } from './statistics';
-import { estimateLocalAngle, isLongBox, measurePageAngle, measureTextHeight } from './textDirection';
+import { hasDirection, isLongBox, measurePageAngle, measureTextHeight } from './textDirection';
 import { T } from './tuning';
 
 export interface TextLayout {
@@ -31,10 +31,14 @@ const MAX_FINE_PIXEL_COUNT = T('FP', 1_500_000);
 const FINE_TEXT_HEIGHT = T('FH', 26);
 const LOGO_AREA_WIDTH = T('LW', 190);
 const MIN_LINE_COUNT = 2;
+const MIN_COARSE_LINE_COUNT = 8;
+const MIN_COARSE_TEXT_HEIGHT = T('CH', 11);
 const MIN_LARGE_HEIGHT_RATIO = 1.4;
 const MIN_COVERED_FRACTION = 0.7;
 const MAX_ANGLE_DEVIATION = Math.PI / 7;
-const ORIENTATION_SAMPLE_COUNT = 12;
+const ORIENTATION_SAMPLE_COUNT = 8;
+/** The classifier errs towards upside down: blurred upright text scores up to 0.3, and inverted text over 0.9. */
+const MIN_UPSIDE_DOWN_PROBABILITY = 0.65;
 
 /** Detects the text in `area` of `image`, which the detector sees enlarged by `scale`. */
 async function detectBoxes(
@@ -81,12 +85,32 @@ function findTextArea(imageArea: RotatedRectangle, boxes: TextBox[], pageAngle: 
   );
 }
 
-/** Drops lines that cross the text direction, and gives short boxes the angle of the lines near them. */
+/** Drops the lines that cross `pageAngle`, and gives it to the boxes that are too short for an angle of their own. */
 function alignBoxes(boxes: TextBox[], pageAngle: number): TextBox[] {
-  const lines = boxes.filter((box) => isLongBox(box) && isParallel(box, pageAngle));
-  if (lines.length === 0) return [];
-  const shortBoxes = boxes.filter((box) => !isLongBox(box));
-  return [...lines, ...shortBoxes.map((box) => ({ ...box, angle: estimateLocalAngle(lines, box) }))];
+  return boxes
+    .filter((box) => !isLongBox(box) || isParallel(box, pageAngle))
+    .map((box) => {
+      const angle =
+        hasDirection(box) && isParallel(box, pageAngle)
+          ? pageAngle + wrapHalfTurn(box.angle - pageAngle)
+          : pageAngle;
+      return { ...box, angle };
+    });
+}
+
+/** Detects text in the whole image at a low resolution, or at a higher one if the text is too small for that. */
+async function detectCoarseBoxes(
+  models: PaddleModels,
+  image: GrayImage,
+  imageArea: RotatedRectangle,
+): Promise<TextBox[]> {
+  const scale = getScaleForPixelCount(imageArea, COARSE_PIXEL_COUNT);
+  const boxes = await detectBoxes(models, image, imageArea, scale);
+  const lines = boxes.filter(isLongBox);
+  if (process.env.DBG) console.log('coarse', lines.length, (measureTextHeight(lines) * scale).toFixed(1));
+  const isLegible =
+    lines.length >= MIN_COARSE_LINE_COUNT && measureTextHeight(lines) * scale >= MIN_COARSE_TEXT_HEIGHT;
+  return isLegible ? boxes : detectBoxes(models, image, imageArea, 2 * scale);
 }
 
 /** Adds the large `coarseBoxes`, such as a logo, that the fine pass missed or split into fragments. */
@@ -130,7 +154,7 @@ async function isUpsideDown(models: PaddleModels, image: GrayImage, boxes: TextB
   };
   const probability = computeMean(await Promise.all(samples.map(classifyBox)));
   if (process.env.DBG) console.log('flip', probability.toFixed(2));
-  return probability > 0.5;
+  return probability > MIN_UPSIDE_DOWN_PROBABILITY;
 }
 
 /**
@@ -139,12 +163,7 @@ async function isUpsideDown(models: PaddleModels, image: GrayImage, boxes: TextB
  */
 export async function locateText(models: PaddleModels, image: GrayImage): Promise<TextLayout> {
   const imageArea = toRectangle({ left: 0, right: image.width, top: 0, bottom: image.height }, 0);
-  const coarseBoxes = await detectBoxes(
-    models,
-    image,
-    imageArea,
-    getScaleForPixelCount(imageArea, COARSE_PIXEL_COUNT),
-  );
+  const coarseBoxes = await detectCoarseBoxes(models, image, imageArea);
   const coarseLines = coarseBoxes.filter(isLongBox);
   if (coarseLines.length < MIN_LINE_COUNT) return { boxes: [], pageAngle: 0 };
 
@@ -166,7 +185,7 @@ export async function locateText(models: PaddleModels, image: GrayImage): Promis
       'n',
       boxes.length,
     );
-  if (boxes.length === 0) return { boxes, pageAngle };
+  if (!boxes.some(isLongBox)) return { boxes: [], pageAngle };
   const layout = (await isUpsideDown(models, image, boxes))
     ? { boxes: boxes.map(flipBox), pageAngle: pageAngle + Math.PI }
     : { boxes, pageAngle };

@@ -101,13 +101,17 @@ function splitWords(pairs: CharacterPair[]): CharacterPair[][] {
 }
 
 /** Returns true for a number, a space or a Latin word such as a brand, all of which PP-OCR reads better. */
-function isPaddleWord(word: Reading): boolean {
+function isPaddleWord(word: Reading, tesseractWord: Reading): boolean {
   if (word.length === 0 || getText(word).includes(UNREAD_INK)) return false;
   const letters = word.filter(isLetter);
   if (letters.length === 0) return word.every(({ confidence }) => confidence >= 0.5);
   const sureText = getText(letters.filter(({ confidence }) => confidence >= HIGH_PADDLE_CONFIDENCE));
   if (LATIN_ONLY_PATTERN.test(sureText)) return computeMeanConfidence(letters) >= 0.88;
-  return letters.length >= 3 && MOSTLY_LATIN_PATTERN.test(sureText) && computeMeanConfidence(letters) >= 0.96;
+  const isLatinShaped =
+    letters.length >= 4 && MOSTLY_LATIN_PATTERN.test(sureText) && !/\d/.test(getText(word));
+  return (
+    isLatinShaped && computeMeanConfidence(letters) > Math.max(0.95, computeMeanConfidence(tesseractWord))
+  );
 }
 
 /** Returns PP-OCR's character as Cyrillic text would have it, if it is sure enough to stand alone. */
@@ -173,8 +177,9 @@ export function mergeCyrillic(paddleLine: Reading, tesseractLine: Reading): Read
   const pairs = alignReadings(paddleLine, tesseractLine, isEquivalent);
   return splitWords(pairs.filter((_, index) => !isFalseSpace(pairs, index))).flatMap((word) => {
     const paddleWord = word.flatMap(({ paddle }) => paddle ?? []);
-    if (isPaddleWord(paddleWord)) return paddleWord;
-    if (word.length === 1 && word[0]!.tesseract?.text === ' ') return [word[0]!.tesseract];
+    const tesseractWord = word.flatMap(({ tesseract }) => tesseract ?? []);
+    if (isPaddleWord(paddleWord, tesseractWord)) return paddleWord;
+    if (getText(tesseractWord) === ' ') return tesseractWord;
     return normalizeCase(word.flatMap((pair, index) => chooseCharacter(pair, index, word) ?? []));
   });
 }
