@@ -1,5 +1,6 @@
 import { test } from '../support/fixtures';
 import { payWithApplePay } from '../support/premium';
+import { openSetting } from '../support/settings';
 
 const LONG_MERCHANT = 'Internationale Möbel- und Einrichtungsgesellschaft Nord-West';
 
@@ -18,8 +19,7 @@ test('payments to check', async ({ app, capture, page, t }) => {
 
 test('settings', async ({ app, capture, page, t }) => {
   await app.launch();
-  await app.pressButton(t('home.settings'));
-  await app.pressButton(t('common.sources.applepay'));
+  await openSetting(app, t, t('common.sources.applepay'));
   await capture('apple-pay-setup');
   await app.getText(t('applePay.shortcuts.card')).scrollIntoViewIfNeeded();
   await capture('apple-pay-setup-steps');
@@ -33,4 +33,9 @@ test('settings', async ({ app, capture, page, t }) => {
   await capture('apple-pay-connected');
   await app.pressButton(/^Gold Card/);
   await capture('apple-pay-card-account');
+  await app.selectOption('Checking');
+  await app.pressButton(t('applePay.categories.title'));
+  await app.pressButton(t('premium.startTrial'));
+  await page.getByRole('switch').click();
+  await capture('apple-pay-premium');
 });

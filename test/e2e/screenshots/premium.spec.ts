@@ -1,5 +1,6 @@
 import { test } from '../support/fixtures';
 import { configureBilling, launchWithoutScans, triggerBillingEvent } from '../support/premium';
+import { openSetting } from '../support/settings';
 
 test('paywall', async ({ app, capture, page, server, t }) => {
   await launchWithoutScans(app, server);
@@ -30,8 +31,7 @@ test('paywall', async ({ app, capture, page, server, t }) => {
 
 test('subscription', async ({ app, capture, page, t }) => {
   await app.launch();
-  await app.pressButton(t('home.settings'));
-  await app.pressButton(t('premium.subscription'));
+  await openSetting(app, t, t('settings.subscription'));
   await capture('subscription-free');
   await app.pressButton(t('premium.seePlans'));
   await capture('paywall-general');

@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
-import { FREE_SCANS_PER_MONTH } from '@tallyroll/common/api/quota';
 
 import type { AppDriver } from './AppDriver';
 import type { QueuedPayment } from '../../../app/src/domain/applePay/payment';
 import type { FakeBilling } from '../../../dev/services/FakeBilling';
 import type { FakeServer } from '../../fakeServer/FakeServer';
+
+import { FREE_SCANS_PER_MONTH } from '@tallyroll/common/api/quota';
 
 type BillingSwitches = Pick<
   FakeBilling,
@@ -27,11 +28,15 @@ export async function payWithApplePay(page: Page, payment: Partial<QueuedPayment
   await page.evaluate(`tallyroll.paymentQueue.addPayment(${JSON.stringify(payment)})`);
 }
 
-/** Launches as a free user, and waits until the app has learnt that the month's scans are used. */
-export async function launchWithoutScans(app: AppDriver, server: FakeServer): Promise<void> {
-  server.usedScanCount = FREE_SCANS_PER_MONTH;
-  await app.launch();
+/** Waits until the app has learnt from the server that the month's free scans are used. */
+export async function waitForExhaustedQuota(app: AppDriver): Promise<void> {
   await expect
     .poll(async () => (await app.readStoredState())?.scans?.quota?.usedCount)
     .toBe(FREE_SCANS_PER_MONTH);
+}
+
+export async function launchWithoutScans(app: AppDriver, server: FakeServer): Promise<void> {
+  server.usedScanCount = FREE_SCANS_PER_MONTH;
+  await app.launch();
+  await waitForExhaustedQuota(app);
 }

@@ -1,5 +1,6 @@
 import { PREMIUM_PRODUCT_IDS } from '@tallyroll/common/products';
-import { describe, expect, it } from 'vitest';
+import { setTimeout as delay } from 'node:timers/promises';
+import { describe, expect, it, vi } from 'vitest';
 
 import { createDeviceBilling } from './createDeviceBilling';
 
@@ -57,6 +58,13 @@ describe('getEntitlement', () => {
 
   it.each([{ isRevoked: true }, { isUpgraded: true }])('ignores a transaction with %o', async (fields) => {
     expect(await getEntitlement(fields)).toBeNull();
+  });
+
+  it('resolves in call order when an earlier read is slower', async () => {
+    const getLatestTransactions = vi.fn().mockReturnValueOnce(delay(20, [])).mockResolvedValue([]);
+    const billing = createDeviceBilling({ getLatestTransactions });
+    const reads = ['earlier', 'later'].map((name) => billing.getEntitlement().then(() => name));
+    expect(await Promise.race(reads)).toBe('earlier');
   });
 });
 

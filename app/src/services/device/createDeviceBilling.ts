@@ -65,6 +65,7 @@ function findEntitlement(transactions: StoreKitTransaction[]): Entitlement | nul
 /** Without `storeKit`, as on Android, Premium is not sold. */
 export function createDeviceBilling(storeKit: StoreKitModule | null): Billing {
   if (!storeKit) return UNSUPPORTED_BILLING;
+  let previousRead: Promise<unknown> = Promise.resolve();
   return {
     isSupported: true,
     async getPlans() {
@@ -74,7 +75,12 @@ export function createDeviceBilling(storeKit: StoreKitModule | null): Billing {
     purchase: (planId) => storeKit.purchase(planId),
     restore: () => storeKit.sync(),
     manageSubscription: () => storeKit.showManageSubscriptions(),
-    getEntitlement: async () => findEntitlement(await storeKit.getLatestTransactions(PRODUCT_IDS)),
+    async getEntitlement() {
+      // Reads run in order, so a slow one from before a purchase cannot overwrite the one after it.
+      const read = previousRead.then(() => storeKit.getLatestTransactions(PRODUCT_IDS));
+      previousRead = Promise.allSettled([read]);
+      return findEntitlement(await read);
+    },
     subscribe: (listener) => storeKit.addListener('onTransactionUpdated', listener),
   };
 }

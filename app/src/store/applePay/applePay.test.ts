@@ -25,6 +25,7 @@ async function launch({ state = {}, isPremium = false } = {}) {
     { ...state, ...(isPremium && (await grantPremium(services))) },
     services,
   );
+  store.dispatch(settingsChanged({ isOnlineCategorizationAllowed: true }));
   async function pay(fields = {}) {
     await services.paymentQueue.addPayment(fields);
     await waitForEmptyQueue(services);
@@ -193,12 +194,15 @@ describe('category', () => {
     expect(categorizeDescriptions).not.toHaveBeenCalled();
   });
 
-  it('is not requested after the user has refused online categorisation', async () => {
-    const { store, pay, categorizeDescriptions } = await launch({ isPremium: true });
-    store.dispatch(settingsChanged({ isOnlineCategorizationAllowed: false }));
-    await pay({ merchant: UNKNOWN_MERCHANT });
-    expect(categorizeDescriptions).not.toHaveBeenCalled();
-  });
+  it.each([false, null])(
+    'is not requested while the consent is %s',
+    async (isOnlineCategorizationAllowed) => {
+      const { store, pay, categorizeDescriptions } = await launch({ isPremium: true });
+      store.dispatch(settingsChanged({ isOnlineCategorizationAllowed }));
+      await pay({ merchant: UNKNOWN_MERCHANT });
+      expect(categorizeDescriptions).not.toHaveBeenCalled();
+    },
+  );
 
   it('is requested again when the phone is back online', async () => {
     const { store, pay, categorizeDescriptions } = await launch({ isPremium: true });

@@ -12,7 +12,7 @@ export function selectPaymentAccount(state: RootState, cardName?: string): Accou
   return selectAccount(state, accountId ?? '') ?? selectDefaultAccount(state)!;
 }
 
-/** A Premium user who has refused online categorisation sends no merchant names either. */
+/** Merchant names leave the phone only with the consent that also covers statement descriptions. */
 export function selectIsServerCategorizationEnabled(state: RootState): boolean {
-  return selectIsPremium(state) && selectSettings(state).isOnlineCategorizationAllowed !== false;
+  return selectIsPremium(state) && selectSettings(state).isOnlineCategorizationAllowed === true;
 }

@@ -2,11 +2,10 @@ import { MAX_DESCRIPTIONS_PER_REQUEST } from '@tallyroll/common/api/categorize';
 
 import { selectIsServerCategorizationEnabled } from './applePaySelectors';
 import { categoryRequestsSettled, selectApplePay } from './applePaySlice';
-import { toSpendingCategory } from '../../domain/applePay/toSpendingCategory';
 import { OTHER_CATEGORY_ID } from '../../domain/ledger/category';
 import { findTransaction } from '../../domain/ledger/ledger';
 import type { Transaction } from '../../domain/ledger/transaction';
-import { selectCategorizer } from '../categories/selectCategorizer';
+import { selectPurchaseCategorizer } from '../categories/selectCategorizer';
 import { changeLedger } from '../ledger/changeLedger';
 import { selectLedger } from '../ledger/ledgerReducer';
 import type { RootState } from '../rootReducer';
@@ -35,13 +34,11 @@ export function categorizePayments(): AppThunk<Promise<void>> {
       merchants.length > 0 ? await apiClient.categorizeDescriptions(merchants).catch(() => null) : [];
     if (!suggestions) return;
 
-    const categorize = selectCategorizer(getState());
+    const categorize = selectPurchaseCategorizer(getState());
     const updated = selectUncategorizedTransactions(getState(), transactionIds)
       .map((transaction) => {
         const { merchant } = transaction;
-        const { categoryId } = categorize({ merchant }, () =>
-          toSpendingCategory(suggestions[merchants.indexOf(merchant)]),
-        );
+        const { categoryId } = categorize({ merchant }, () => suggestions[merchants.indexOf(merchant)]);
         return { ...transaction, categoryId };
       })
       .filter(({ categoryId }) => categoryId !== OTHER_CATEGORY_ID);

@@ -3,13 +3,12 @@ import { suggestMerchantCategory } from '@tallyroll/common/categorization/sugges
 import { selectIsServerCategorizationEnabled } from './applePaySelectors';
 import { categoryRequested, pendingPaymentRemoved, selectPendingPayments } from './applePaySlice';
 import { getPaymentDate, type QueuedPayment } from '../../domain/applePay/payment';
-import { toSpendingCategory } from '../../domain/applePay/toSpendingCategory';
 import { createTransaction } from '../../domain/ledger/transaction';
 import { findPurchaseMatch } from '../../domain/matching/findPurchaseMatch';
 import { linkTransactions } from '../../domain/matching/linkTransactions';
 import { cleanMerchantName } from '../../domain/merchants/cleanMerchantName';
 import { selectAccounts } from '../accounts/accountsSlice';
-import { selectCategorizer } from '../categories/selectCategorizer';
+import { selectPurchaseCategorizer } from '../categories/selectCategorizer';
 import { changeLedger } from '../ledger/changeLedger';
 import { selectLedger } from '../ledger/ledgerReducer';
 import type { AppThunk } from '../types';
@@ -27,8 +26,8 @@ export function savePayment(payment: QueuedPayment, { accountId, price, currency
     const state = getState();
     const description = payment.merchant;
     const merchant = description && cleanMerchantName(description);
-    const { categoryId, reason } = selectCategorizer(state)({ merchant, description }, () =>
-      toSpendingCategory(suggestMerchantCategory(description)),
+    const { categoryId, reason } = selectPurchaseCategorizer(state)({ merchant, description }, () =>
+      suggestMerchantCategory(description),
     );
     const transaction = createTransaction('applepay', {
       id: createId(),
