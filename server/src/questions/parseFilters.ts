@@ -67,7 +67,9 @@ function namesCategory(lexemes: Lexeme[], index: number, hasMerchant: boolean): 
   const introducer = findIntroducer(lexemes, index);
   if (hasRole(introducer, 'categoryNoun')) return true;
   const governor = introducer && lexemes[lexemes.indexOf(introducer) - 1];
-  const isAggregated = hasRole(governor, 'sum', 'count', 'average', 'list', 'breakdown', 'max', 'min');
+  const isAggregated =
+    !containsRole(lexemes, 'spendVerb') &&
+    hasRole(governor, 'sum', 'count', 'average', 'list', 'breakdown', 'max', 'min');
   const isModified = hasRole(lexemes[index + 1], 'max', 'min', 'average');
   const isOnlyFilter = !hasMerchant && !lexemes[index + 1]?.category && !lexemes[index + 1]?.isTerm;
   const isPriced =
@@ -88,6 +90,23 @@ function isList(lexemes: Lexeme[], terms: Lexeme[]): boolean {
   });
 }
 
+/** True for "groceries and Netflix". A query would give only what matches both. */
+function hasMixedList(lexemes: Lexeme[]): boolean {
+  const getKind = (index: number) => {
+    if (lexemes[index]?.isTerm) return classifyTerm(lexemes, index);
+    return lexemes[index]?.category && 'categories';
+  };
+  return lexemes.some((lexeme, index) => {
+    // A comma also separates keywords: "coffee, Lidl, March". "È" and "é" are verbs.
+    if (!hasRole(lexeme, 'conjunction') || /^[,;èé]$/.test(lexeme.text)) return false;
+    const nextIndex = lexemes.findIndex(
+      (other, otherIndex) => otherIndex > index && !hasRole(other, 'article', ...PREPOSITION_ROLES),
+    );
+    const [leftKind, rightKind] = [getKind(index - 1), getKind(nextIndex)];
+    return leftKind && rightKind && leftKind !== rightKind;
+  });
+}
+
 /** Returns null when a word is neither vocabulary nor a merchant or an item. */
 export function parseFilters(lexemes: Lexeme[]): Filters | null {
   const terms: Record<TermKind, Lexeme[]> = { merchants: [], itemTerms: [] };
@@ -96,7 +115,8 @@ export function parseFilters(lexemes: Lexeme[]): Filters | null {
     if (!isInTermPosition(lexemes, index)) return null;
     terms[classifyTerm(lexemes, index)].push(lexeme);
   }
-  if (!isList(lexemes, terms.merchants) || !isList(lexemes, terms.itemTerms)) return null;
+  if (!isList(lexemes, terms.merchants) || !isList(lexemes, terms.itemTerms) || hasMixedList(lexemes))
+    return null;
 
   const categories = lexemes.flatMap(({ category }, index) =>
     category && namesCategory(lexemes, index, terms.merchants.length > 0) ? [category] : [],

@@ -27,6 +27,15 @@ test.describe('a Premium user', () => {
     await expect(app.getText(/^€13\.20$/).last()).toBeVisible();
   });
 
+  test('sees the figure change after deleting one of its transactions', async ({ app, page, server, t }) => {
+    await askQuestion({ app, server, t }, 'How much on coffee this year?');
+
+    await app.pressButton(/Coffee Fellows/);
+    await app.pressButton(/^Delete/);
+
+    await expect(page.getByTestId('answer-figure')).toHaveText('€9.00');
+  });
+
   test('sends the masked question and nothing else', async ({ app, server, t }) => {
     await askQuestion({ app, server, t }, 'How much on 4111 1111 1111 1234?');
 

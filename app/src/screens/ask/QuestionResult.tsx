@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { AnswerView } from './answer/AnswerView';
 import { ExampleList } from './ExampleQuestions';
+import { useFocusedSelector } from './useFocusedSelector';
 import type { QuestionFailure, QuestionRequest } from './useQuestion';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -69,7 +70,7 @@ function FailedQuestion({ failure, question, onAsk }: QuestionProps & { failure:
 
 /** The answer follows the ledger, so it is current after a transaction is edited from its list. */
 function ParsedQuestion({ query, question, onAsk }: QuestionProps & { query: SpendingQuery }) {
-  const ledger = useAppSelector(selectLedger);
+  const ledger = useFocusedSelector(selectLedger);
   const categories = useAppSelector(selectCategories);
   const today = useAppSelector(selectToday);
   const answer = useMemo(

@@ -102,7 +102,7 @@ export const en: Vocabulary = {
   },
   categories: {
     groceries: `grocer(y|ies), food, (grocery|food) (shop|shops|shopping), supermarket(|s), grocery store(|s),
-      (weekly|big) shop`,
+      (weekly|big) shop, food and drink(|s)`,
     eatingOut: `(eat|eating|ate|eaten|dine|dined|dining) out, dining, restaurant(|s), caf(e|es),
       take(away|out)(|s), take (away|out), (meal|meals|dinner|dinners|lunch|lunches|food) out, fast food,
       bars, pubs, food delivery, coffee shops, (go|going|went) out (to eat|for dinner|for lunch|for food),
@@ -115,7 +115,8 @@ export const en: Vocabulary = {
     health: `health(|care| care), medical(| bills), medicine(|s), medication(|s), meds, pharmac(y|ies),
       chemist(|s), doctor(|s)`,
     personalCare: '(personal|self) care, beauty(| products), cosmetics, toiletries, grooming, hygiene',
-    shopping: 'shopping, (clothes|clothing)(| shopping), apparel, online shopping',
+    shopping: `shopping, (clothes|clothing)(| shopping), apparel, online shopping,
+      (clothes|clothing) and shoes`,
     entertainment: 'entertainment, fun, leisure, going out, nights out, hobb(y|ies), recreation',
     subscriptions: 'subscription(|s), subs, streaming(| services), memberships',
     travel: 'travel(|s|ing|ling), trips, holiday(|s), vacation(|s)',

@@ -99,7 +99,7 @@ export const fr: Vocabulary = {
     household: "maison, ménage, foyer, (produits|articles) ménagers, produits d'entretien",
     health: 'santé, pharmacie(|s), médicament(|s), médecin(|s), (frais|soins) médicaux, médicales',
     personalCare: 'soins(| personnels| du corps), hygiène, beauté, cosmétique(|s)',
-    shopping: 'shopping, vêtement(|s), fringues, habits, habillement',
+    shopping: 'shopping, vêtement(|s), fringues, habits, habillement, vêtements et chaussures',
     entertainment: 'loisir(|s), divertissement(|s), sorties, distractions',
     subscriptions: 'abonnement(|s), abo(|s), streaming',
     travel: 'voyage(|s|r), vacances',

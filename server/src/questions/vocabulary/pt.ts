@@ -95,7 +95,7 @@ export const pt: Vocabulary = {
       (itens|artigos|utilidades) doméstic(os|as)`,
     health: 'saúde, farmácia(|s), remédio(|s), medicamento(|s), médic(o|os|as)',
     personalCare: 'cuidado(|s) pessoa(l|is), higiene(| pessoal), beleza, cosméticos',
-    shopping: 'compras, roupa(|s), vestuário, shopping',
+    shopping: 'compras, roupa(|s), vestuário, shopping, roupas e (sapatos|calçados)',
     entertainment: 'lazer, entretenimento, diversão, passeios, rolê(|s), hobbies',
     subscriptions: 'assinatura(|s), streaming(|s)',
     travel: 'viage(m|ns), viaj(ar|ando), férias',
