@@ -54,7 +54,7 @@ export function CategoryRing({ segments, size, children }: CategoryRingProps) {
           strokeColor={colors.surface}
         />
       </Animated.View>
-      <View pointerEvents="none" className="absolute items-center px-1.5" style={{ width: holeSize }}>
+      <View pointerEvents="none" className="absolute items-center px-2" style={{ width: holeSize }}>
         {children}
       </View>
     </View>

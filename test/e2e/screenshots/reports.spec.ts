@@ -71,9 +71,10 @@ test('a month over budget with long names, large amounts and a pending rate', as
   await capture('reports-recurring-sheet-large');
 });
 
-test('a month without spending', async ({ app, capture }) => {
+test('a month without spending', async ({ app, capture, t }) => {
   await app.launch({ ledger: buildLedger([buildTransaction({ date: '2026-02-10' })]) });
   await capture('home-no-spending');
   await app.openTab('Reports');
+  await app.pressButton(t('common.nextMonth'));
   await capture('reports-no-spending');
 });

@@ -3,6 +3,7 @@ import { addMonths, parseISO } from 'date-fns';
 import {
   type CalendarDate,
   getMonth,
+  getMonthRange,
   type Month,
   shiftMonth,
   toCalendarDate,
@@ -73,16 +74,15 @@ export function getMonthSummary(ledger: Ledger, month: Month): MonthSummary {
   return summarizeMonth(getMonthTransactions(ledger, month));
 }
 
-/** Returns the day of the month before `today` that has the same number, or that month's last day. */
-export function getComparisonEndDate(today: CalendarDate): CalendarDate {
-  return toCalendarDate(addMonths(parseISO(today), -1));
+/** Returns the last day of the month before `month`, or its day that matches `today` while `month` is unfinished. */
+export function getComparisonEndDate(month: Month, today: CalendarDate): CalendarDate {
+  if (month === getMonth(today)) return toCalendarDate(addMonths(parseISO(today), -1));
+  return getMonthRange(shiftMonth(month, -1)).endDate;
 }
 
-/** Summarises the month before `month`: only its days up to that of `today` while `month` is unfinished. */
+/** Summarises the month before `month`, up to getComparisonEndDate. The result is cached. */
 export function getComparisonSummary(ledger: Ledger, month: Month, today: CalendarDate): MonthSummary {
-  if (month !== getMonth(today)) return getMonthSummary(ledger, shiftMonth(month, -1));
-
-  const lastDate = getComparisonEndDate(today);
+  const lastDate = getComparisonEndDate(month, today);
   const transactions = getMonthTransactions(ledger, getMonth(lastDate));
   const summaryByLastDate = getSummaryByLastDate(transactions);
   if (!summaryByLastDate.has(lastDate)) {

@@ -20,7 +20,10 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectCategoryReport } from '../../store/reports/reportSelectors';
 
 const MAX_LEGEND_LENGTH = 5;
-const RING_WIDTH_RATIO = 0.3;
+/** The ring takes this share of the screen's width beyond what the legend and the margins need. */
+const RING_WIDTH_RATIO = 0.5;
+const LEGEND_MIN_WIDTH = 150;
+const MIN_LABELED_RING_SIZE = 104;
 const MAX_RING_SIZE = 128;
 
 /** Returns a segment for each of the largest categories, and one for all the rest. */
@@ -58,6 +61,7 @@ export function CategoryCard({ month }: { month: Month }) {
   const { width } = useWindowDimensions();
   const entries = useAppSelector((state) => selectCategoryReport(state, month));
   const segments = useSegments(month, entries);
+  const ringSize = Math.min(Math.round((width - LEGEND_MIN_WIDTH) * RING_WIDTH_RATIO), MAX_RING_SIZE);
   const openReports = () => navigation.navigate('Tabs', { screen: 'Reports' });
 
   if (entries.length === 0) {
@@ -74,11 +78,19 @@ export function CategoryCard({ month }: { month: Month }) {
   }
   return (
     <Card className="flex-row items-center gap-4">
-      <CategoryRing segments={segments} size={Math.min(Math.round(width * RING_WIDTH_RATIO), MAX_RING_SIZE)}>
+      <CategoryRing segments={segments} size={ringSize}>
         <Text variant="button">{formatPercent(entries[0]!.share)}</Text>
-        <Text variant="tab" weight="regular" color="textSecondary" numberOfLines={1}>
-          {segments[0]!.label}
-        </Text>
+        {ringSize >= MIN_LABELED_RING_SIZE && (
+          <Text
+            variant="tab"
+            weight="regular"
+            color="textSecondary"
+            numberOfLines={2}
+            className="text-center"
+          >
+            {segments[0]!.label}
+          </Text>
+        )}
       </CategoryRing>
       <Touchable onPress={openReports} className="min-h-11 flex-1 justify-center gap-1">
         {segments.map(({ label, colorValue, amount }, index) => (

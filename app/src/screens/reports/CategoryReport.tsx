@@ -9,6 +9,7 @@ import { ListCard } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import type { Month } from '../../domain/calendar/calendarDates';
 import { type CategoryEntry, sumCategories } from '../../domain/reports/categoryReport';
+import { useBaseMoney } from '../../hooks/useBaseMoney';
 import { useCategories } from '../../hooks/useCategories';
 import { useColors } from '../../hooks/useColors';
 import { useFormat } from '../../hooks/useFormat';
@@ -57,6 +58,7 @@ export function CategoryChart({ month }: { month: Month }) {
 export function CategoryList({ month }: { month: Month }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
+  const { formatExact } = useBaseMoney();
   const describeChange = useChangeText(month);
   const { entries, getCategory, openEntry } = useCategoryReport(month);
   const comparison = useAppSelector((state) => selectComparisonSummary(state, month));
@@ -75,7 +77,7 @@ export function CategoryList({ month }: { month: Month }) {
         }
         title={category.label}
         subtitle={amount < 0 ? t('reports.netRefund') : t('reports.share', { percent: formatPercent(share) })}
-        amount={amount}
+        amountText={formatExact(amount)}
         change={describeChange(amount, sumCategories(comparison, categoryIds))}
         onPress={() => openEntry(entry)}
       />

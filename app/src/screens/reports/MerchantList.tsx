@@ -7,6 +7,7 @@ import { ListCard } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import type { Month } from '../../domain/calendar/calendarDates';
 import type { MerchantEntry } from '../../domain/reports/merchantReport';
+import { useBaseMoney } from '../../hooks/useBaseMoney';
 import { useCategories } from '../../hooks/useCategories';
 import { useColors } from '../../hooks/useColors';
 import { useOpenSpending } from '../../hooks/useOpenSpending';
@@ -20,6 +21,7 @@ export function MerchantList({ month }: { month: Month }) {
   const { t } = useTranslation();
   const { getCategory } = useCategories();
   const { getCategoryColor } = useColors();
+  const { formatExact } = useBaseMoney();
   const openSpending = useOpenSpending();
   const entries = useAppSelector((state) => selectMerchantReport(state, month));
   if (entries.length === 0) return null;
@@ -31,7 +33,7 @@ export function MerchantList({ month }: { month: Month }) {
     subtitle: t('common.transactionCount', {
       count: sumAmounts(rowEntries.map(({ transactionCount }) => transactionCount)),
     }),
-    amount: sumAmounts(rowEntries.map(({ amount }) => amount)),
+    amountText: formatExact(sumAmounts(rowEntries.map(({ amount }) => amount))),
     onPress: () =>
       openSpending(month, title, { merchantKeys: rowEntries.map(({ merchantKey }) => merchantKey) }),
   });

@@ -11,7 +11,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { TONES } from '../../components/ui/IconTile';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { getMonth, type Month } from '../../domain/calendar/calendarDates';
+import type { Month } from '../../domain/calendar/calendarDates';
 import { getComparisonEndDate } from '../../domain/reports/monthSummary';
 import { useBaseMoney } from '../../hooks/useBaseMoney';
 import { useFormat } from '../../hooks/useFormat';
@@ -21,24 +21,22 @@ import { capitalizeText } from '../../i18n/createFormatter';
 import { selectComparisonSummary, selectMonthSummary } from '../../store/reports/reportSelectors';
 import { selectToday } from '../../store/runtime/runtimeSlice';
 
-/** Names what the month is compared with: the month before, or its first days while `month` is unfinished. */
-function useBadgeText(month: Month, { percent, previousMonthName }: ChangeText): string {
+/** Names the days that `month` is compared with: "12% vs 1–19 Feb". */
+function useBadgeText(month: Month, percent: string): string {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const today = useAppSelector(selectToday);
-  if (month !== getMonth(today)) return t('reports.change.versus', { percent, month: previousMonthName });
-
-  const endDate = getComparisonEndDate(today);
+  const endDate = getComparisonEndDate(month, today);
   const day = parseISO(endDate).getDate();
   const date = formatDate(endDate, 'day');
   // The name is cut from a date, where Russian and Portuguese give it the form that follows a number.
   const monthName = date.replace(/\d+\.?/, '').trim();
   const days = day === 1 ? date : t('reports.change.firstDays', { day, month: monthName });
-  return t('reports.change.versusDays', { percent, days });
+  return t('reports.change.versus', { percent, days });
 }
 
 function ChangeBadge({ month, change }: { month: Month; change: ChangeText }) {
-  const text = useBadgeText(month, change);
+  const text = useBadgeText(month, change.text);
   const { icon, tone } = CHANGE_STYLES[change.direction];
   const { className, color } = TONES[tone];
   return (

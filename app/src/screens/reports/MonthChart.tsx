@@ -76,18 +76,22 @@ export function MonthChart({ month }: { month: Month }) {
     <>
       {budget && <BudgetLegend budget={budget} />}
       <View className="-mx-1 mt-3" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        <View pointerEvents="none" className="absolute inset-x-0 top-0" style={{ height: PLOT_HEIGHT }}>
+        <View
+          pointerEvents="none"
+          className="absolute inset-x-0 top-0"
+          style={{ height: PLOT_HEIGHT, paddingLeft: spacing / 2 }}
+        >
           {width > 0 && (
             <BarChart
               // The library animates only on mount, and then keeps those heights.
               key={bars.map(({ value }) => value).join()}
               data={bars}
-              width={width}
+              width={width - spacing}
               height={PLOT_HEIGHT}
               maxValue={PLOT_HEIGHT}
               barWidth={columnWidth - spacing}
               spacing={spacing}
-              initialSpacing={spacing / 2}
+              initialSpacing={0}
               endSpacing={0}
               barBorderRadius={6}
               yAxisExtraHeight={0}

@@ -2,16 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ReportRow } from './ReportRow';
 import { CategoryTile } from '../../components/CategoryTile';
 import { RatePendingBanner } from '../../components/RatePendingBanner';
 import { RecurringSheet } from '../../components/RecurringSheet';
 import { Banner } from '../../components/ui/Banner';
 import { ListCard } from '../../components/ui/Card';
-import { Icon } from '../../components/ui/Icon';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
-import { Text } from '../../components/ui/Text';
 import { type RecurringItem, sumMonthlyCost } from '../../domain/recurring/recurringItem';
 import { useBaseMoney } from '../../hooks/useBaseMoney';
 import { useCategories } from '../../hooks/useCategories';
@@ -28,29 +27,22 @@ function RecurringRow({ item, onPress }: { item: RecurringItem; onPress(): void 
   const { amount, previousAmount, currency, period } = item;
   const nextDate = formatDate(item.nextDate, period === 'yearly' ? 'full' : 'day');
   return (
-    <ListRow
+    <ReportRow
       title={item.merchant}
       subtitle={`${t(`reports.recurring.periods.${period}`)} · ${t('reports.recurring.next', { date: nextDate })}`}
-      isSingleLine
+      amountText={formatMoney(amount, currency)}
       leading={<CategoryTile category={getCategory(item.categoryId)} />}
       onPress={onPress}
-      trailing={
-        <View className="items-end">
-          <Text variant="row" isNumeric>
-            {formatMoney(amount, currency)}
-          </Text>
-          {previousAmount !== undefined && (
-            <View
-              aria-label={t('reports.recurring.priceRise', { amount: formatMoney(previousAmount, currency) })}
-              className="flex-row items-center gap-0.5"
-            >
-              <Icon name="arrow-up" size={13} color="warningText" />
-              <Text variant="caption" weight="medium" color="warningText" isNumeric>
-                {formatMoney(amount - previousAmount, currency)}
-              </Text>
-            </View>
-          )}
-        </View>
+      change={
+        previousAmount === undefined
+          ? undefined
+          : {
+              direction: 'more',
+              text: formatMoney(amount - previousAmount, currency),
+              description: t('reports.recurring.priceRise', {
+                amount: formatMoney(previousAmount, currency),
+              }),
+            }
       }
     />
   );

@@ -6,34 +6,33 @@ import { Icon } from '../../components/ui/Icon';
 import { TONES } from '../../components/ui/IconTile';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { useBaseMoney } from '../../hooks/useBaseMoney';
 
 interface ReportRowProps {
   leading: ReactNode;
   title: string;
   subtitle: string;
-  amount: number;
-  change?: ChangeText;
+  amountText: string;
+  /** `description` is the whole statement, for screen readers. */
+  change?: { direction: ChangeText['direction']; text: string; description: string };
   /** A bar under the text, whose `ratio` is from 0 to 1. */
   bar?: { ratio: number; colorValue: string };
   onPress(): void;
 }
 
-function ChangeLabel({ change }: { change: ChangeText }) {
+function ChangeLabel({ change }: Required<Pick<ReportRowProps, 'change'>>) {
   const { icon, tone } = CHANGE_STYLES[change.direction];
   const { color } = TONES[tone];
   return (
     <View className="flex-row items-center gap-0.5">
       <Icon name={icon} size={13} color={color} />
       <Text variant="caption" weight="medium" color={color} isNumeric>
-        {change.percent}
+        {change.text}
       </Text>
     </View>
   );
 }
 
-export function ReportRow({ leading, title, subtitle, amount, change, bar, onPress }: ReportRowProps) {
-  const amountText = useBaseMoney().formatExact(amount);
+export function ReportRow({ leading, title, subtitle, amountText, change, bar, onPress }: ReportRowProps) {
   return (
     <Touchable
       aria-label={[title, amountText, subtitle, change?.description].filter(Boolean).join(', ')}
@@ -50,7 +49,7 @@ export function ReportRow({ leading, title, subtitle, amount, change, bar, onPre
             {amountText}
           </Text>
         </View>
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row items-center gap-1.5">
           <Text variant="caption" color="textSecondary" numberOfLines={1} className="flex-1">
             {subtitle}
           </Text>

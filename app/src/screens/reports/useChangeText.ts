@@ -15,7 +15,8 @@ export const CHANGE_STYLES = {
 
 export interface ChangeText {
   direction: keyof typeof CHANGE_STYLES;
-  percent: string;
+  /** The percentage, without a sign. */
+  text: string;
   previousMonthName: string;
   /** The whole statement, for screen readers. */
   description: string;
@@ -35,6 +36,6 @@ export function useChangeText(
     const direction = Math.abs(ratio) < MIN_VISIBLE_RATIO ? 'same' : changedDirection;
     const percent = formatPercent(Math.abs(ratio));
     const description = t(`reports.change.${direction}`, { percent, month: previousMonthName });
-    return { direction, percent, previousMonthName, description };
+    return { direction, text: percent, previousMonthName, description };
   };
 }

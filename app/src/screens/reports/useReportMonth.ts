@@ -12,19 +12,20 @@ export interface ReportMonth {
   shift(monthCount: number): void;
 }
 
-/** The month that the reports show. It follows the calendar until the user picks another one. */
+/** The month that the reports show. It is the latest one with transactions until the user picks another. */
 export function useReportMonth(): ReportMonth {
   const currentMonth = useAppSelector(selectCurrentMonth);
   const ledgerMonths = useAppSelector(selectLedgerMonths);
   const [pickedMonth, setPickedMonth] = useState<Month>();
-  const month = pickedMonth ?? currentMonth;
+  const latestMonth = ledgerMonths.find((ledgerMonth) => ledgerMonth <= currentMonth) ?? currentMonth;
+  const month = pickedMonth ?? latestMonth;
   return {
     month,
     hasPrevious: ledgerMonths.some((ledgerMonth) => ledgerMonth < month),
     hasNext: [currentMonth, ...ledgerMonths].some((laterMonth) => laterMonth > month),
     shift(monthCount) {
       const shiftedMonth = shiftMonth(month, monthCount);
-      setPickedMonth(shiftedMonth === currentMonth ? undefined : shiftedMonth);
+      setPickedMonth(shiftedMonth === latestMonth ? undefined : shiftedMonth);
     },
   };
 }
