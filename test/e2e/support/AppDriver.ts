@@ -95,7 +95,7 @@ export class AppDriver {
 
   async openAddAction(action: 'scan' | 'import' | 'manual'): Promise<void> {
     await this.pressButton(this.t('common.add.title'));
-    await this.pressButton(this.t(`common.add.${action}`));
+    await this.pressButton(this.t(`common.add.${action}Hint`));
   }
 
   /** Presses the button that opens a file picker, and picks `files`. */
