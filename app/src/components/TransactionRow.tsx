@@ -88,7 +88,13 @@ export const TransactionRow = memo(function TransactionRow({
       onPress={() => navigation.navigate('TransactionDetail', { transactionId: transaction.id })}
       trailing={
         <View className="max-w-[55%] items-end">
-          <Text variant="row" color={getAmountColor(transaction)} isNumeric>
+          <Text
+            variant="row"
+            color={getAmountColor(transaction)}
+            isNumeric
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {isPartial
               ? formatMoney(-partialAmount, baseCurrency, { hasPlusSign: true })
               : formatMoney(transaction.amount, transaction.currency, { hasPlusSign: true })}

@@ -1,6 +1,6 @@
 import { sumAmounts } from '@tallyroll/common/money';
 
-import { createTextSearch, getFoldedDetails, parseSearchTerms, type Selection } from './textSearch';
+import { getSearchEntries, parseSearchTerms, searchEntry, type Selection } from './textSearch';
 import { getMonth } from '../calendar/calendarDates';
 import { INCOME_CATEGORY_ID } from '../ledger/category';
 import { type Ledger, listMonths, memoizeByMonth } from '../ledger/ledger';
@@ -69,28 +69,40 @@ function createTransactionPredicate(filter: TransactionFilter): TransactionPredi
   return predicates.reduce((left, right) => (transaction) => left(transaction) && right(transaction));
 }
 
-/** Mirrors splitByCategory: items carry the categories unless they sum to 0. Income is never split. */
-function hasItemCategories({ receipt, categoryId }: Transaction): boolean {
-  return !!receipt && categoryId !== INCOME_CATEGORY_ID && sumItems(receipt.items) !== 0;
+function selectItems(
+  allItems: LineItem[],
+  selection: NonNullable<Selection>,
+  field: 'categoryId' | 'name',
+  values: readonly string[],
+): Selection {
+  const candidates = selection === true ? allItems : selection;
+  const items: LineItem[] = [];
+  for (let index = 0; index < candidates.length; index++) {
+    if (values.includes(candidates[index]![field])) items.push(candidates[index]!);
+  }
+  if (items.length === 0) return undefined;
+  return items.length === candidates.length ? selection : items;
 }
 
-/** Narrows `selection` by the conditions that can select single items. */
-function narrowSelection(
-  transaction: Transaction,
+/** Mirrors splitByCategory: items carry the categories unless they sum to 0. Income is never split. */
+function narrowByCategory(
+  { receipt, categoryId }: Transaction,
   selection: NonNullable<Selection>,
-  { categoryIds, itemNames }: TransactionFilter,
+  categoryIds: readonly string[],
 ): Selection {
-  const isSplit = hasItemCategories(transaction);
-  if (categoryIds && !isSplit && !categoryIds.includes(transaction.categoryId)) return undefined;
-  if (!transaction.receipt) return selection;
+  if (receipt && categoryId !== INCOME_CATEGORY_ID && sumItems(receipt.items) !== 0) {
+    return selectItems(receipt.items, selection, 'categoryId', categoryIds);
+  }
+  return categoryIds.includes(categoryId) ? selection : undefined;
+}
 
-  const allItems = transaction.receipt.items;
-  const isNamed = ({ name }: LineItem) => !!itemNames?.includes(name);
-  let items = selection === true ? allItems : selection;
-  if (categoryIds && isSplit) items = items.filter(({ categoryId }) => categoryIds.includes(categoryId));
-  if (allItems.some(isNamed)) items = items.filter(isNamed);
-  if (selection === true && items.length === allItems.length) return true;
-  return items.length > 0 ? items : undefined;
+function narrowByItemName(
+  { receipt }: Transaction,
+  selection: NonNullable<Selection>,
+  itemNames: readonly string[],
+): Selection {
+  const hasNamedItem = receipt?.items.some(({ name }) => itemNames.includes(name));
+  return hasNamedItem ? selectItems(receipt!.items, selection, 'name', itemNames) : selection;
 }
 
 function sumItems(items: readonly LineItem[]): number {
@@ -122,23 +134,22 @@ export function sumMatches(matches: readonly TransactionMatch[]): Omit<FilterRes
 
 /** Returns the transactions that match `filter`. A receipt counts only with its matching items. */
 export function filterTransactions(ledger: Ledger, filter: TransactionFilter): FilterResult {
-  const { startDate = '0000-01', endDate = '9999-12' } = filter;
+  const { startDate = '0000-01', endDate = '9999-12', categoryIds, itemNames } = filter;
   const isSelected = createTransactionPredicate(filter);
   const terms = parseSearchTerms(filter.searchText ?? '');
-  const searchTransaction = createTextSearch(terms);
-  const hasItemConditions = filter.categoryIds !== undefined || filter.itemNames !== undefined;
   const matches: TransactionMatch[] = [];
 
   for (const month of listMonths(ledger)) {
     if (month < getMonth(startDate) || month > getMonth(endDate)) continue;
     const transactions = ledger[month]!;
     const wholeMatches = getWholeMatches(transactions);
-    const details = terms.length > 0 && getFoldedDetails(transactions);
+    const entries = terms.length > 0 && getSearchEntries(transactions);
     for (let index = 0; index < transactions.length; index++) {
+      let selection = entries ? searchEntry(entries[index]!, terms) : true;
       const transaction = transactions[index]!;
-      if (isSelected && !isSelected(transaction)) continue;
-      let selection = details ? searchTransaction(transaction, details[index]!) : true;
-      if (selection && hasItemConditions) selection = narrowSelection(transaction, selection, filter);
+      if (!selection || (isSelected && !isSelected(transaction))) continue;
+      if (categoryIds) selection = narrowByCategory(transaction, selection, categoryIds);
+      if (itemNames && selection) selection = narrowByItemName(transaction, selection, itemNames);
       if (selection === true) matches.push(wholeMatches[index]!);
       else if (selection)
         matches.push({ transaction, amount: getItemSpending(transaction, selection), items: selection });

@@ -6,7 +6,6 @@ import { DayGroupList } from './list/DayGroupList';
 import { useFilterResult } from './list/useFilterResult';
 import { MainAmount } from '../../components/MainAmount';
 import { RatePendingBanner } from '../../components/RatePendingBanner';
-import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { StackHeader } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
@@ -61,15 +60,13 @@ export function TransactionListScreen({ route, navigation }: ScreenProps<'Transa
           ) : null
         }
         emptyState={
-          <Card className="mt-4">
-            <EmptyState
-              icon="swap-horizontal"
-              tone="neutral"
-              title={t('transactions.list.emptyFigure.title')}
-              message={t('transactions.list.emptyFigure.message')}
-              action={{ label: t('common.back'), onPress: navigation.goBack }}
-            />
-          </Card>
+          <EmptyState
+            icon="swap-horizontal"
+            tone="neutral"
+            title={t('transactions.list.emptyFigure.title')}
+            message={t('transactions.list.emptyFigure.message')}
+            action={{ label: t('common.back'), onPress: navigation.goBack }}
+          />
         }
       />
     </Screen>

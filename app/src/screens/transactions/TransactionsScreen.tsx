@@ -5,7 +5,6 @@ import { FilterChips } from './list/FilterChips';
 import { ResultSummary } from './list/ResultSummary';
 import { useFilterResult } from './list/useFilterResult';
 import { useTransactionSearch } from './list/useTransactionSearch';
-import { Card } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { TabHeader } from '../../components/ui/Header';
@@ -65,8 +64,8 @@ export function TransactionsScreen() {
       <DayGroupList
         matches={result.matches}
         filter={search.filter}
-        header={result.matches.length > 0 ? <ResultSummary result={result} /> : null}
-        emptyState={<Card className="mt-4">{emptyState}</Card>}
+        header={<ResultSummary result={result} />}
+        emptyState={emptyState}
       />
     </Screen>
   );

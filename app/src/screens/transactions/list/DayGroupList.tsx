@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
 
 import { DayHeader } from './DayHeader';
 import { TransactionRow } from '../../../components/TransactionRow';
-import { ListCardSegment } from '../../../components/ui/Card';
+import { Card, ListCardSegment } from '../../../components/ui/Card';
 import { SCROLL_BOTTOM_PADDING } from '../../../components/ui/Screen';
 import type { TransactionFilter } from '../../../domain/ledger/transactionFilter';
 import type { TransactionMatch } from '../../../domain/search/filterTransactions';
@@ -15,6 +16,7 @@ import { type DayGroup, groupByDay } from '../../../domain/search/groupByDay';
 const PAGE_SIZE = 200;
 /** FlashList would otherwise hold the first visible row in place and hide a new transaction above it. */
 const SCROLL_ANCHORING = { disabled: true };
+const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: SCROLL_BOTTOM_PADDING };
 
 type ListItem =
   | { type: 'day'; key: string; day: DayGroup }
@@ -69,6 +71,15 @@ export function DayGroupList({ matches, filter, header, emptyState }: DayGroupLi
     );
   }
 
+  // FlashList 2.0.2 can stay blank when its data returns after being empty, so it is mounted anew.
+  if (items.length === 0) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT_STYLE}>
+        <Card className="mt-4">{emptyState}</Card>
+      </ScrollView>
+    );
+  }
+
   return (
     <FlashList
       ref={listRef}
@@ -82,8 +93,7 @@ export function DayGroupList({ matches, filter, header, emptyState }: DayGroupLi
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: SCROLL_BOTTOM_PADDING }}
+      contentContainerStyle={CONTENT_STYLE}
     />
   );
 }

@@ -5,15 +5,12 @@ import { RatePendingBanner } from '../../../components/RatePendingBanner';
 import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import type { FilterResult } from '../../../domain/search/filterTransactions';
-import { useFormat } from '../../../hooks/useFormat';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectBaseCurrency } from '../../../store/settings/settingsSlice';
+import { useBaseMoney } from '../../../hooks/useBaseMoney';
 
 /** The spending and income of everything that the search and the filters select. */
 export function ResultSummary({ result: { matches, total, incomeAmount } }: { result: FilterResult }) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
-  const baseCurrency = useAppSelector(selectBaseCurrency);
+  const { formatExact } = useBaseMoney();
   return (
     <View className="gap-2 pt-4">
       <Card className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-1 py-3">
@@ -22,7 +19,7 @@ export function ResultSummary({ result: { matches, total, incomeAmount } }: { re
             {t('transactions.list.spentIn', { count: matches.length })}
           </Text>
           <Text testID="total-spent" variant="section" isNumeric>
-            {formatMoney(total.amount, baseCurrency)}
+            {formatExact(total.amount)}
           </Text>
         </View>
         {incomeAmount !== 0 && (
@@ -31,7 +28,7 @@ export function ResultSummary({ result: { matches, total, incomeAmount } }: { re
               {t('common.categories.income')}
             </Text>
             <Text variant="section" color="primaryText" isNumeric>
-              {formatMoney(incomeAmount, baseCurrency)}
+              {formatExact(incomeAmount)}
             </Text>
           </View>
         )}
