@@ -1,4 +1,3 @@
-
 import { runSynchronously } from '../../app/src/domain/runInChunks';
 import { detectLayout } from '../../app/src/domain/statements/detectLayout';
 import { parseRows } from '../../app/src/domain/statements/parseRows';

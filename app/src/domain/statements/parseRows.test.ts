@@ -86,6 +86,10 @@ describe('amounts', () => {
     expect(parseCsv(csv).rows.map(({ amount }) => amount)).toEqual([-500, -700, 700]);
   });
 
+  it('reads scientific notation', () => {
+    expect(parseLines('15.03.2025;Diner;-2,55E+01').rows[1].amount).toBe(-2550);
+  });
+
   it('pairs a deposit column with the unknown column beside it', () => {
     const csv = 'Date;Text;Payment;Deposit\n14.03.2025;A;5,00;\n15.03.2025;B;;7,00';
     expect(parseCsv(csv).rows.map(({ amount }) => amount)).toEqual([-500, 700]);

@@ -5,13 +5,14 @@ import { detectLayout } from './detectLayout';
 import { createCashWithdrawalMarker } from './parsing/cashWithdrawals';
 import { appendDescription, createRowParser } from './parsing/createRowParser';
 import { sampleRows } from './sampleRows';
-import type { ParsedStatement, StatementLayout, StatementTable } from './types';
+import type { ParsedStatement, SkippedRow, SkipReason, StatementLayout, StatementTable } from './types';
 
 const CHUNK_ROW_COUNT = 500;
 const PARSED_PROGRESS = 0.85;
 const SECTION_SAMPLE_ROW_COUNT = 100;
 /** Bounds the detection work; a real file has one section for each account or card. */
 const MAX_SECTION_COUNT = 20;
+const MAX_CONTINUATION_ROW_COUNT = 10;
 
 /** Detects the columns of a later table in the same file, such as a card's rows under an account's. */
 function detectSectionLayout(
@@ -27,12 +28,11 @@ function detectSectionLayout(
   };
 }
 
-/** Returns the text of a row that fills only description columns, and so continues the row above it. */
-function readContinuation(cells: readonly string[], { mapping }: StatementLayout): string {
-  const isContinuation = cells.every(
+/** True for a row that fills only description columns. Text in the first column is a title or footer. */
+function isContinuation(cells: readonly string[], { mapping }: StatementLayout): boolean {
+  return cells.every(
     (cell, index) => cell.trim() === '' || (index > 0 && mapping.descriptionColumns.includes(index)),
   );
-  return isContinuation ? cells.join(' ') : '';
 }
 
 /** Headerless exports state the balance in a first or last row that is shorter and names only the account. */
@@ -54,6 +54,8 @@ export function* parseRows(
   const statement: ParsedStatement = { rows: [], unparseableRows: [], skippedRows: [] };
   let parseRow = createRowParser(layout, sampleRows(rows, layout.firstDataRowIndex), accountCurrency);
   const parserBySignature = new Map([[layout.headerSignature, parseRow]]);
+  /** The index of the transaction that a continuation row would extend. */
+  let previousRowIndex = -Infinity;
 
   function startSection(headerIndex: number): void {
     const signature = getHeaderSignature(rows[headerIndex]!);
@@ -74,37 +76,38 @@ export function* parseRows(
     });
   }
 
-  let continuedRowIndex = -1;
+  /** Returns the reason of a row that is not a transaction, after acting on a header or a continuation. */
+  function handleSkippedRow({ cells, reason }: SkippedRow, rowIndex: number): SkipReason {
+    if (isHeaderRow(cells)) {
+      startSection(rowIndex);
+      previousRowIndex = -Infinity;
+      return 'title';
+    }
+    const previousRow = statement.rows.at(-1);
+    const isNearPreviousRow = rowIndex - previousRowIndex <= MAX_CONTINUATION_ROW_COUNT;
+    if (reason !== 'title' || !previousRow || !isNearPreviousRow || !isContinuation(cells, layout)) {
+      previousRowIndex = -Infinity;
+      return reason;
+    }
+    previousRow.description = appendDescription(previousRow.description, cells.join(' '));
+    return 'continuation';
+  }
+
   for (let rowIndex = layout.firstDataRowIndex; rowIndex < rows.length; rowIndex++) {
     if (rowIndex % CHUNK_ROW_COUNT === 0) yield (PARSED_PROGRESS * rowIndex) / rows.length;
     const cells = rows[rowIndex]!;
     const lineNumber = lineNumbers[rowIndex]!;
     const { row, unparseableRow, skippedRow } = parseRow(cells, lineNumber);
-    if (row) {
-      if (layout.headerRowIndex === null && isUnlabelledBalance(table, rowIndex, row.description)) {
-        statement.skippedRows.push({ lineNumber, cells, reason: 'balance' });
-        continue;
-      }
-      statement.rows.push(row);
-      continuedRowIndex = rowIndex;
+    if (skippedRow) {
+      statement.skippedRows.push({ ...skippedRow, reason: handleSkippedRow(skippedRow, rowIndex) });
     } else if (unparseableRow) {
       statement.unparseableRows.push(unparseableRow);
-    } else if (isHeaderRow(cells)) {
-      statement.skippedRows.push({ lineNumber, cells, reason: 'title' });
-      startSection(rowIndex);
+      previousRowIndex = -Infinity;
+    } else if (layout.headerRowIndex === null && isUnlabelledBalance(table, rowIndex, row.description)) {
+      statement.skippedRows.push({ lineNumber, cells, reason: 'balance' });
     } else {
-      const continuation =
-        skippedRow.reason === 'title' &&
-        continuedRowIndex === rowIndex - 1 &&
-        readContinuation(cells, layout);
-      const previousRow = statement.rows.at(-1);
-      if (continuation && previousRow) {
-        previousRow.description = appendDescription(previousRow.description, continuation);
-        continuedRowIndex = rowIndex;
-      }
-      statement.skippedRows.push(
-        continuation && previousRow ? { ...skippedRow, reason: 'continuation' } : skippedRow,
-      );
+      statement.rows.push(row);
+      previousRowIndex = rowIndex;
     }
   }
 

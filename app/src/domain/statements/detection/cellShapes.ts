@@ -11,6 +11,7 @@ import { parseNumberDate, parseWrittenDate } from '../parsing/dateText';
 const MAX_AMOUNT_TEXT_LENGTH = 40;
 /** Longer runs of digits are account or reference numbers. */
 const MAX_INTEGER_DIGIT_COUNT = 12;
+const SCIENTIFIC_NOTATION_PATTERN = /^-?\d(?:[.,]\d+)?e[+-]\d\d?$/i;
 const DATE_SHAPE_PATTERN = /\d\D+\d/;
 
 export interface AmountCell extends AmountTextParts {
@@ -31,7 +32,9 @@ export function isNumberDate(text: string): boolean {
   return parseNumberDate(text, 'DMY') !== null || parseNumberDate(text, 'MDY') !== null;
 }
 
-export function readAmountCell(text: string): AmountCell | null {
+export function readAmountCell(cell: string): AmountCell | null {
+  // Four decimals cannot be mistaken for a thousands group.
+  const text = SCIENTIFIC_NOTATION_PATTERN.test(cell) ? Number(cell.replace(',', '.')).toFixed(4) : cell;
   const parts = text.length > MAX_AMOUNT_TEXT_LENGTH ? null : splitAmountText(text);
   const magnitude = parts && normalizeDigits(parts.digits, guessDecimalSeparator(parts.digits));
   if (!parts || magnitude === null || Number(magnitude) >= 10 ** MAX_INTEGER_DIGIT_COUNT) return null;

@@ -9,6 +9,8 @@ const RANK_BY_DATE_KIND = { purchase: 0, date: 1, booking: 2, value: 3, unknown:
 /** More than one, so that a single mistyped date does not decide the order of a long file. */
 const DECISIVE_DATE_COUNT = 5;
 const MS_PER_YEAR = 365 * 86_400_000;
+/** A leading year or a month name. */
+const ORDERED_DATE_PATTERN = /^\d{4}\D|^\d{1,2}[\s./-]*[^\d\s./-]{3}|^[^\d\s]{3,}\s\d{1,2},/;
 
 function getDateRank({ headerText }: ColumnProfile): number {
   return RANK_BY_DATE_KIND[classifyDateHeader(headerText) ?? 'unknown'];
@@ -68,8 +70,10 @@ export function detectDateOrder(
 
   const readDayFirst = createDateReader('DMY');
   const readMonthFirst = createDateReader('MDY');
-  // ISO dates and month names read the same in both orders, however many rows follow.
-  const isOrderIrrelevant = sampleCells.every((cell) => /^\d{4}\D|[^\d\s:.,/-]{3}/.test(cell));
+  // ISO dates, month names and other text read the same in both orders, however many rows follow.
+  const isOrderIrrelevant = sampleCells.every(
+    (cell) => ORDERED_DATE_PATTERN.test(cell) || (readDayFirst(cell) ?? readMonthFirst(cell)) === null,
+  );
   let dayFirstCount = 0;
   let monthFirstCount = 0;
   let dateAmbiguity: StatementLayout['dateAmbiguity'] = null;
