@@ -18,9 +18,9 @@ const MAX_NATURAL_COST = 3;
 
 export function rateTotal({ totalCandidate, steps, gap, cost, repairedLineIndex }: RepairedSolution): number {
   if (!totalCandidate) return CONFIDENCES.guessed;
-  const { line, source, isConfirmed, cost: evidenceCost } = totalCandidate;
+  const { line, source, isConfirmed, isContradicted, cost: evidenceCost } = totalCandidate;
   const isLabelled = line.kind === 'amountDue' || line.kind === 'total';
-  if (repairedLineIndex === line.index) return CONFIDENCES.doubtful;
+  if (repairedLineIndex === line.index || isContradicted) return CONFIDENCES.doubtful;
   if (gap === 0 && (isLabelled || isConfirmed || cost <= MAX_NATURAL_COST)) return CONFIDENCES.balanced;
   const followsFromSubtotal = gap !== 0 && steps.some((step) => step.gap === gap);
   if (evidenceCost < 0 && (isConfirmed || followsFromSubtotal)) return CONFIDENCES.confirmed;

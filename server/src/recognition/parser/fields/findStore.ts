@@ -32,11 +32,11 @@ interface StoreCandidate extends NameCandidate {
 type BrandFinder = (text: string) => BrandMatch | null;
 
 const MAX_HEADER_LINE_COUNT = 14;
-const BRAND_REWARDS = { exact: 4, partial: 2.5, fuzzy: 2 };
+const BRAND_REWARDS = { exact: 4, partial: 3.5, fuzzy: 3.5 };
 const MENTION_SCORES = { webAddress: 5, footerLine: 3, word: 1.6 };
 const FOREIGN_BRAND_PENALTY = 4.1;
 /** For a brand that matches by an alias or by very few letters, among other words. */
-const WEAK_MATCH_PENALTY = 2.6;
+const WEAK_MATCH_PENALTY = 3.6;
 const MAX_NAME_TO_BRAND_RATIO = 4.5;
 const REPETITION_REWARD = 1.2;
 const MAX_REPETITION_COUNT = 2;
@@ -44,6 +44,11 @@ const MIN_DISTINCTIVE_LENGTH = 4;
 const MIN_SCORE = 0.5;
 /** Without an address or tax number in it, the header is probably cut off, and the name with it. */
 const PARTIAL_HEADER_PENALTY = 1.5;
+
+const MAX_MISREAD_NAME_LENGTH = 32;
+const MISREADINGS = 'nn>m rn>m h>m n>m u>v 0>o 1>l l>i д>а я>а н>м н>и и>н'
+  .split(' ')
+  .map((pair) => pair.split('>') as [string, string]);
 
 const WEB_ADDRESS_PATTERN =
   /(?:www\W{1,2}|@|\/\/)([a-z][a-z\d-]{2,})\.|\b([a-z][a-z\d-]{2,})\.(?:com?|[a-z]{2}\/)\b/i;
@@ -65,12 +70,26 @@ function isLocalBrand({ countryCodes }: BrandMatch, { country }: ReceiptLocale):
   return countryCodes.length === 0 || countryCodes.includes(country.code);
 }
 
+/** Tries the name with each letter that OCR commonly misreads put right, one at a time. */
+function findMisreadBrand(name: string, findBrand: BrandFinder): BrandMatch | undefined {
+  const text = name.toLowerCase().slice(0, MAX_MISREAD_NAME_LENGTH);
+  const variants = MISREADINGS.flatMap(([read, printed]) =>
+    [...text.matchAll(new RegExp(read, 'g'))].map(
+      ({ index }) => text.slice(0, index) + printed + text.slice(index + read.length),
+    ),
+  );
+  const brand = variants
+    .map(findBrand)
+    .find((match) => match && match.quality !== 'fuzzy' && countLetters(match.name) > MIN_DISTINCTIVE_LENGTH);
+  return brand ? { ...brand, quality: 'fuzzy' } : undefined;
+}
+
 function matchBrand(
   { name, score }: NameCandidate,
   findBrand: BrandFinder,
   locale: ReceiptLocale,
 ): StoreCandidate[] {
-  const brand = findBrand(name);
+  const brand = findBrand(name) ?? (score > 0 ? findMisreadBrand(name, findBrand) : undefined);
   if (!brand) return [];
   const [brandKey, nameKey] = [toSkeleton(brand.name), toSkeleton(name)];
   const isWeak =
@@ -80,7 +99,7 @@ function matchBrand(
     (brandKey.length < MIN_DISTINCTIVE_LENGTH && /\d|#/.test(name));
   const penalty =
     (isLocalBrand(brand, locale) ? 0 : FOREIGN_BRAND_PENALTY) + (isWeak ? WEAK_MATCH_PENALTY : 0);
-  return [{ name: brand.name, brand, score: score + BRAND_REWARDS[brand.quality] - penalty }];
+  return [{ name: brand.name, brand, doubt: 0, score: score + BRAND_REWARDS[brand.quality] - penalty }];
 }
 
 /** Finds brands in a web address, on a footer line of their own, or as a word such as an own label's. */
@@ -90,7 +109,7 @@ function listMentionedBrands(
   findBrand: BrandFinder,
 ): StoreCandidate[] {
   const toCandidates = (brand: BrandMatch | null, score: number) =>
-    brand ? [{ name: brand.name, brand, score }] : [];
+    brand ? [{ name: brand.name, brand, doubt: 0, score }] : [];
   const domain = WEB_ADDRESS_PATTERN.exec(line.text)?.slice(1).find(Boolean);
   if (domain) return toCandidates(findBrand(domain), MENTION_SCORES.webAddress);
   const lineBrand = isInFooter ? findBrand(line.text) : null;
@@ -101,7 +120,8 @@ function listMentionedBrands(
     .map(([word]) => findBrand(word))
     .filter(
       (brand) =>
-        brand?.quality === 'exact' && brand.category === 'groceries' && brand.countryCodes.length > 0,
+        brand?.quality === 'exact' &&
+        (brand.category === 'groceries' || (isInFooter && brand.countryCodes.length > 0)),
     )
     .flatMap((brand) => toCandidates(brand, line.isInPriceColumn ? 0 : MENTION_SCORES.word));
 }
@@ -111,6 +131,11 @@ function countRepetitions(name: string, lineKeys: string[]): number {
   const lineCount =
     key.length < MIN_DISTINCTIVE_LENGTH ? 0 : lineKeys.filter((lineKey) => lineKey.includes(key)).length;
   return Math.min(MAX_REPETITION_COUNT, Math.max(0, lineCount - 1));
+}
+
+/** A brand is checked against the index; any other name is only as good as its letters. */
+function rateCandidate({ score, doubt, brand }: StoreCandidate): number {
+  return Math.min(brand ? 0.97 : 0.85 - doubt / 5, 0.34 + score / 10);
 }
 
 /** Finds the store: a known brand if the receipt names one, else the line that looks most like a name. */
@@ -145,7 +170,7 @@ export function findStore(
     ...lines
       .flatMap((line) => listMentionedBrands(line, line.index > body.lastIndex, findBrand))
       .filter(({ brand }) => isLocalBrand(brand!, locale)),
-    ...names.map(({ name, score }) => ({ name, score: score - headerPenalty })),
+    ...names.map((candidate) => ({ ...candidate, score: candidate.score - headerPenalty })),
   ];
   const [best] = candidates
     .map((candidate) => ({
@@ -164,6 +189,6 @@ export function findStore(
     value: best.name,
     category:
       best.brand?.category ?? suggestMerchantCategory(best.name) ?? suggestMerchantCategory(headerText),
-    confidence: Math.min(0.97, 0.32 + best.score / 10),
+    confidence: rateCandidate(best),
   };
 }

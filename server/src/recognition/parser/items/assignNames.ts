@@ -23,16 +23,18 @@ const MAX_CONTINUATION_OUTDENT = 1.2;
 const MIN_COLUMN_FILL = 0.68;
 const MAX_REMAINDER_LENGTH = 5;
 const HEADING_PATTERN = /:\s*$|^\s*(?:[>*=-]\s?){2}/;
-const RECEIPT_DATA_PATTERN = /\d[./-]\d\d[./-]\d\d|\d:\d\d(?::|\s|$)|#.*#|www\./;
+const RECEIPT_DATA_PATTERN = /\d[./-]\d\d[./-]\d\d|\b[012]?\d:[0-5]\d\b|#.*#|www\./;
 
 /** Column headers and the receipt's own data end the search for a name. */
-function isBoundary(line: ReceiptLine): boolean {
+function isBoundary(line: ReceiptLine, isAboveFirstItem: boolean): boolean {
   const isColumnHeader =
     line.keywords.length > 1 &&
     measureKeywordShare(line, 'columnHeader', 'total', 'tax', 'netPrice', 'discount') > 0.5 &&
     (hasKeyword(line.keywords, 'columnHeader') || line.text.split('\t').length > 2);
   const isAddress =
-    hasExactKeyword(line.keywords, 'address') && /\d/.test(line.text) && line.text.includes(',');
+    isAboveFirstItem &&
+    hasExactKeyword(line.keywords, 'address') &&
+    (line.text.includes(',') || measureKeywordShare(line, 'address') > 0.15);
   const isField = hasExactKeyword(line.keywords, 'metadata') && line.text.includes(':');
   const isMetadata =
     (isField || measureKeywordShare(line, 'metadata') > 0.5) && !hasKeyword(line.keywords, 'itemDetail');
@@ -58,11 +60,12 @@ function collectNameLines(
   direction: 1 | -1,
   amountIndexes: Set<number>,
 ): ReceiptLine[] {
+  const [firstAmountIndex = 0] = amountIndexes;
   const nameLines: ReceiptLine[] = [];
   for (let distance = 1; distance <= MAX_SCANNED_LINE_COUNT; distance++) {
     const index = startIndex + direction * distance;
     const line = lines[index];
-    if (!line || amountIndexes.has(index) || isBoundary(line)) break;
+    if (!line || amountIndexes.has(index) || isBoundary(line, index < firstAmountIndex)) break;
     const isDetached = hasGapAbove(lines, direction === 1 ? index : index + 1);
     if (isDetached && (nameLines.length > 0 || lines[startIndex]!.label.text !== '')) break;
     // A quantity line beyond the name is the edge of the item.
@@ -93,7 +96,10 @@ function wrapsInto(line: ReceiptLine, nextLine: ReceiptLine, wrapWidth: number):
   const nextWordLength = nextLine.label.text.split(' ')[0]!.length;
   const indent = measureIndent(nextLine, line);
   // Below a line that starts with a code or count, the rest of the name can start at the margin.
-  const isAtMargin = indent < 0 && nextLine.lefts[0]! >= line.lefts[0]! - line.height / 2;
+  const isAtMargin =
+    indent < 0 &&
+    /\d/.test(line.text.slice(0, line.label.start)) &&
+    nextLine.lefts[0]! >= line.lefts[0]! - line.height / 2;
   return (
     (isAtMargin || (indent > -MAX_CONTINUATION_OUTDENT && indent < MAX_CONTINUATION_INDENT)) &&
     measureFill(line, nextWordLength) >= MIN_COLUMN_FILL &&
@@ -181,22 +187,19 @@ export function assignNames(items: DraftItem[], steps: Step[], lines: ReceiptLin
   for (const [position, entry] of surroundings.entries()) {
     const { line } = entry.item.step;
     const takenLines = surroundings[position - 1]?.item.nameLines ?? [];
+    const next = surroundings[position + 1];
     const above = entry.above.filter((candidate) => !takenLines.includes(candidate));
+    const below = entry.below.filter(
+      (candidate) => isNameBelow || !next || hasOwnName(next) || candidate !== next.above[0],
+    );
     if (!hasOwnName(entry)) {
       // The header of the receipt stands above the first item, so only the nearest line can start its name.
       const candidates =
         position === 0 && above[0] ? [above[0], ...followWrap(above[0], above.slice(1), wrapWidth)] : above;
-      entry.item.nameLines = selectName(
-        isNameBelow || above.length === 0 ? entry.below : candidates,
-        wrapWidth,
-      );
+      entry.item.nameLines = selectName(isNameBelow || above.length === 0 ? below : candidates, wrapWidth);
     } else if (isAmountOnLastLine) {
       entry.item.nameLines = [...followWrap(line, above, wrapWidth).reverse(), line];
     } else {
-      const next = surroundings[position + 1];
-      const below = entry.below.filter(
-        (candidate) => !next || hasOwnName(next) || candidate !== next.above[0],
-      );
       entry.item.nameLines = [line, ...followWrap(line, below, wrapWidth)];
     }
   }

@@ -72,7 +72,11 @@ export function assignQuantities(
   }
   for (const item of unpricedItems.filter(({ pricing }) => !pricing?.unitPrice)) {
     const multiplication = findPrintedMultiplication(item.step.line.numbers, fractionLength);
-    const isOwnProduct = multiplication && isProductOf(multiplication, item.step.amount, fractionLength);
+    const isOwnProduct =
+      multiplication &&
+      [0, item.containedSaving].some((saving) =>
+        isProductOf(multiplication, item.step.amount + saving, fractionLength),
+      );
     const freeLines = ([1, -1] as const).flatMap((direction) =>
       listFreeLines(item, direction, lines, stepByLineIndex),
     );

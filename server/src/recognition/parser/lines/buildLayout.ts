@@ -2,7 +2,7 @@ import { getCurrencyExponent } from '@tallyroll/common/currencies';
 
 import type { ReceiptLocale } from '../locale/detectLocale';
 import {
-  createKeywordFinder,
+  getKeywordFinder,
   hasExactKeyword,
   type KeywordFinder,
   type KeywordMatch,
@@ -114,7 +114,7 @@ function describeLine(
 
 /** Finds the numbers, amount, label and kind of every line. */
 export function buildLayout(textLines: TextLine[], locale: ReceiptLocale): ReceiptLayout {
-  const findKeywords = createKeywordFinder(locale.languages);
+  const findKeywords = getKeywordFinder(locale.languages);
   const restoredLines = textLines.map((line) => ({ ...line, text: restoreDigits(line.text) }));
   const fractionLength = detectFractionLength(
     restoredLines.map(({ text }) => text),

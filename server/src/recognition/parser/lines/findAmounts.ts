@@ -88,7 +88,7 @@ function readAmountToken(line: NumberedLine, token: NumberToken, fractionLength:
     isNegative: token.isNegative,
     cost: extraDigitCount * REINTERPRETATION_COSTS.joinedTaxCode,
   };
-  const thousands = /(?<=^|[\s=$€£-])[1-9]\d{0,2}(?: \d{3})* $/.exec(line.text.slice(0, token.start));
+  const thousands = /(?<=^|[\s=$€£+-])[1-9]\d{0,2}(?: \d{3})* $/.exec(line.text.slice(0, token.start));
   if (!thousands || !/^\d{3}(?!\d)/.test(line.text.slice(token.start))) return [candidate];
 
   const joinedCandidate = {
@@ -99,7 +99,7 @@ function readAmountToken(line: NumberedLine, token: NumberToken, fractionLength:
     isNegative: candidate.isNegative || line.text[thousands.index - 1] === '-',
   };
   // Inside a column, "1 900,00" is one number; after a name, the 1 is more likely a count.
-  const startsColumn = /(?:^|[\t=:$€£-]) ?$/.test(line.text.slice(0, thousands.index));
+  const startsColumn = /(?:^|[\t=:$€£+-]) ?$/.test(line.text.slice(0, thousands.index));
   const [likely, unlikely] = startsColumn ? [joinedCandidate, candidate] : [candidate, joinedCandidate];
   return [likely, { ...unlikely, cost: unlikely.cost + REINTERPRETATION_COSTS.spacedThousands }];
 }

@@ -21,7 +21,7 @@ const PREFIX_PATTERNS = [
   /^\d{1,2}\W?\d{4,}\s/,
   /^(?:\d{1,3}|[ЗбБ])[.):](?=\s|\p{L})/u,
   /^(?:\d{4,}\p{L}?|0\d{1,2})(?=\s)/u,
-  /^\d{6,}/,
+  /^\d{6,}|^\d{4,}[/ ]\p{L}{2}\/(?:\p{L}\/)?/u,
   /^[^\t]{1,2}\t(?=.*\p{L}{3})/u,
 ];
 
@@ -80,7 +80,8 @@ export function findLabel(line: TextLine, figures: TextRange[]): Label {
       const range = trimRange(text, dropDoubtfulColumns(line, { start, end: figure.start }));
       const label = text.slice(range.start, range.end).replace(/\s+/g, ' ');
       // A few letters between two columns of prices are a misread unit.
-      const isUnit = countLetters(label) < 4 && /^\W*\d+[.,:]\d\d\b/.test(text) && figure.start < text.length;
+      const isUnit =
+        countLetters(label) < 4 && /^[^\p{L}]*\d[.,:]\d\d\b/u.test(text) && figure.start < text.length;
       if (hasWords(label) && !isUnit) return { ...range, text: label };
     }
     const operator = createPattern(

@@ -24,12 +24,12 @@ export interface NumberToken extends TextRange {
 const MAX_INTEGER_DIGITS = 9;
 
 const NUMBER_PATTERN =
-  /\d+(?: [.,] ?|[.,] )\d{2}(?![.,]?\d)|\d+(?:[.,'’]\d+)*|(?<![\p{L}.,])[.,]\d{2,3}(?!\d)/gu;
+  /\d+(?: [.,] ?|[.,] |[.,]\t[.,]?)\d{2}(?![.,]?\d)|\d+(?:[.,'’]\d+)*|(?<![\p{L}.,])[.,]\d{2,3}(?!\d)/gu;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(?:[.,'’]\d{2,3})*[.,'’]\d{3}$/;
 const DATE_OR_TIME_PATTERN =
   /(?<![\d.,])(?:\d{1,4}([./-]) ?\d{1,2}\1 ?\d{2,4}|\d{1,2}:\d\d:\d\d)(?![.,]?\d)/g;
 const MISREAD_AMOUNT_PATTERN =
-  /(?<![\p{L}\d])[\dOoОоIlЗб]{1,5}[.,][\dOoОоDIlSBЗб][\dOoОоDSЗб](?![\p{L}\d]{3}|\d\d)/gu;
+  /(?<=^|[^\p{L}\d]|\t\p{L})[\dOoОоIlЗб]{1,5}[.,][\dOoОоDIlSBЗб][\dOoОоDSЗб](?![\p{L}\d]{3}|\d\d)/gu;
 const DIGIT_BY_LETTER: Record<string, string> = {
   O: '0',
   o: '0',
@@ -97,7 +97,7 @@ export function findNumberTokens(text: string, hasWholeAmounts: boolean): Number
     const before = maskedText.slice(Math.max(0, start - 16), start);
     const after = maskedText.slice(end, end + 16);
     const isMeasure = MEASURE_PATTERN.test(after);
-    const parts = splitDigits(digits.replaceAll(' ', ''), hasWholeAmounts && !isMeasure);
+    const parts = splitDigits(digits.replace(/(?<=[.,])\t[.,]|\s/g, ''), hasWholeAmounts && !isMeasure);
     if (!parts || parts[0].length > MAX_INTEGER_DIGITS) return [];
     const decimal = `${Number(parts[0])}${parts[1] && '.'}${parts[1]}`;
     return {

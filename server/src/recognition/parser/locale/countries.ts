@@ -28,7 +28,7 @@ export const COUNTRIES: Country[] = [
     languages: ['en'],
     callingCode: '1',
     terms: new RegExp(
-      `[a-z][,.\\s]+(?:${US_STATE})[,.\\s]*\\d{5}(?:-\\d{4})?(?!\\d)|\\bsales tax|\\bcrv\\b|\\bebt\\b`,
+      `[a-z][,.\\s]+(?:${US_STATE})[,.\\s]*\\d{5}(?:-\\d{4})?(?!\\d)|[a-z], [a-z ]{4,14} \\d{5}(?:-\\d{4})?$|\\bsales tax|\\bcrv\\b|\\bebt\\b`,
       'gm',
     ),
     hints: /\(\d{3}\) ?\d{3}[- ]\d{4}\b|\b\d{3}-\d{3}-\d{4}\b|\d ?lbs?\b|\/lb\b|^\W*tax\b|\bgallons?\b/gm,
@@ -174,7 +174,7 @@ export const COUNTRIES: Country[] = [
     callingCode: '41',
     terms: /\bche\W?\d{3}\W?\d{3}|\b(?:twint|cumulus|supercard|postcard|postfinance)\b|\bch-\d{4}\b/g,
     hints:
-      /\b(?:zurich|bern|basel|luzern|geneve|lausanne|lugano|ticino|schweiz|suisse|svizzera)\b|\b(?:7\.70?|8\.10?|2\.[56]0?) ?%/g,
+      /\b(?:zurich|bern|basel|luzern|geneve|lausanne|lugano|ticino|schweiz|suisse|svizzera|genossenschaft)\b|\b0\d\d \d{3} \d\d \d\d\b|\b(?:7\.70?|8\.10?|2\.[56]0?) ?%/g,
     cashRoundingStep: 5,
   },
   {

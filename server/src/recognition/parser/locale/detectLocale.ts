@@ -2,7 +2,7 @@ import { findCurrencyCandidates } from '@tallyroll/common/currencySymbols';
 import type { Language } from '@tallyroll/common/languages';
 import { foldText } from '@tallyroll/common/text';
 
-import { scoreLanguages } from '../vocabulary/findKeywords';
+import { getKeywordFinder, hasKeyword, type KeywordFinder, scoreLanguages } from '../vocabulary/findKeywords';
 import { COUNTRIES, type Country } from './countries';
 
 export interface ReceiptLocale {
@@ -20,42 +20,52 @@ const DEFAULT_COUNTRY_WEIGHT = 1.5;
 const TERM_WEIGHT = 3;
 const HINT_WEIGHT = 1;
 const MAX_MATCHES_PER_PATTERN = 3;
-const CURRENCY_MARK_WEIGHT = 3;
+const CURRENCY_MARK_WEIGHT = 2.5;
 /** The lead in score that makes a country or currency more than a guess. */
-const CERTAIN_MARGIN = 2;
+const CERTAIN_MARGIN = 1.45;
 const MIN_SECOND_LANGUAGE_SHARE = 0.4;
 /** The keyword score from which the language counts in full. */
 const CERTAIN_LANGUAGE_SCORE = 8;
 
-const CURRENCY_TOKEN_PATTERN = /\p{L}{0,2}\$|[€£₴₽¥₹₩₺฿₫₱₪₸]|\bS\/|\p{L}{2,5}/gu;
+const CURRENCY_TOKEN_PATTERN = /\p{L}{0,2}\$|\p{Sc}|\bS\/|\p{L}{2,5}/gu;
 /** Codes that are no word in the eight languages, so they count even without an amount beside them. */
 const UNAMBIGUOUS_MARK_PATTERN = /^(?:[€£₴₽₹]|R\$|EUR|USD|GBP|CHF|MYR|UAH|PLN|CZK|грн|руб)$/i;
 /** Codes and symbols that are also product words or units. */
 const AMBIGUOUS_MARK_PATTERN =
   /^(?:all|top|cup|pen|bob|mad|gel|sos|try|mop|bam|dop|ron|cop|lei|ft|tl|fr|peso|amd|std|sle|kgs)$/i;
-const AMOUNT_BEFORE_PATTERN = /\d[.,]\d{2,3}\s*$/;
-const AMOUNT_AFTER_PATTERN = /^[\s.:)]*-?\d+[.,]\d{2}/;
+const NUMBER_BEFORE_PATTERN = /\d\s*$/;
+const NUMBER_AFTER_PATTERN = /^[\s.:)]*-?\d/;
 
 function countDistinctMatches(text: string, pattern: RegExp | undefined): number {
   return pattern ? Math.min(MAX_MATCHES_PER_PATTERN, new Set(text.match(pattern)).size) : 0;
 }
 
+function findCurrencyMarks(text: string, findKeywords: KeywordFinder): string[] {
+  return [...text.matchAll(CURRENCY_TOKEN_PATTERN)].flatMap(({ 0: mark, index }) => {
+    if (UNAMBIGUOUS_MARK_PATTERN.test(mark)) return mark;
+    const isBesideNumber =
+      NUMBER_BEFORE_PATTERN.test(text.slice(0, index)) ||
+      NUMBER_AFTER_PATTERN.test(text.slice(index + mark.length));
+    if (!isBesideNumber || AMBIGUOUS_MARK_PATTERN.test(mark) || findCurrencyCandidates(mark).length === 0)
+      return [];
+    // Among the items, three letters beside an amount are an abbreviated name.
+    const isSymbol = /\P{L}/u.test(mark);
+    return isSymbol || hasKeyword(findKeywords(text), 'amountDue', 'total', 'subtotal', 'payment', 'change')
+      ? mark
+      : [];
+  });
+}
+
 /** Returns, for each currency, the count of lines that print a mark that can mean it. */
-function countCurrencyMarks(texts: string[]): Map<string, number> {
+function countCurrencyMarks(texts: string[], findKeywords: KeywordFinder): Map<string, number> {
   const counts = new Map<string, number>();
   for (const text of texts) {
-    const currencies = new Set<string>();
-    for (const { 0: mark, index } of text.matchAll(CURRENCY_TOKEN_PATTERN)) {
-      const after = text.slice(index + mark.length);
-      const isBesideAmount =
-        AMOUNT_BEFORE_PATTERN.test(text.slice(0, index)) ||
-        AMOUNT_AFTER_PATTERN.test(after) ||
-        (/\P{L}/u.test(mark) && /^\s?\d/.test(after));
-      const isMark =
-        UNAMBIGUOUS_MARK_PATTERN.test(mark) || (isBesideAmount && !AMBIGUOUS_MARK_PATTERN.test(mark));
-      if (isMark) findCurrencyCandidates(mark).forEach((currency) => currencies.add(currency));
-    }
-    for (const currency of currencies) counts.set(currency, (counts.get(currency) ?? 0) + 1);
+    const currencies = new Set(
+      findCurrencyMarks(text, findKeywords).flatMap((mark) => findCurrencyCandidates(mark)),
+    );
+    // A conversion into another currency follows the total, so the first marked line counts double.
+    const weight = counts.size === 0 ? 2 : 1;
+    for (const currency of currencies) counts.set(currency, (counts.get(currency) ?? 0) + weight);
   }
   return counts;
 }
@@ -102,7 +112,8 @@ export function detectLocale(texts: string[]): ReceiptLocale {
     [...languageScores].map(([language, score]) => [language, score / fullScore]),
   );
   const foldedText = foldText(texts.join('\n'));
-  const markCounts = countCurrencyMarks(texts);
+  const languages = selectLanguages(languageScores);
+  const markCounts = countCurrencyMarks(texts, getKeywordFinder(languages));
 
   const countryRanking = COUNTRIES.map((country) => ({
     country,
@@ -129,7 +140,7 @@ export function detectLocale(texts: string[]): ReceiptLocale {
   const margin = score - currencyRanking.find((rival) => rival.currency !== currency)!.score;
 
   return {
-    languages: selectLanguages(languageScores),
+    languages,
     country: best.country,
     isDateOrderCertain: best.score - dateOrderRival.score >= CERTAIN_MARGIN,
     currency: score >= HINT_WEIGHT ? currency : null,

@@ -34,7 +34,12 @@ function listPrintedAmounts(line: ReceiptLine, fractionLength: number): AmountCa
   return amounts.map((amount) => ({ ...amount, cost: amount.isNegative ? 0 : OTHER_COLUMN_COST }));
 }
 
-function getRoleCosts(line: ReceiptLine, amount: AmountCandidate, tally: Tally): RoleCosts {
+function getRoleCosts(
+  line: ReceiptLine,
+  amount: AmountCandidate,
+  tally: Tally,
+  lineAbove?: ReceiptLine,
+): RoleCosts {
   const isAmongItems = tally.section === 'items';
   const repeatsSavings = amount.magnitude === tally.savingSum && (tally.savingCount > 1 || !isAmongItems);
   if (line.kind === 'savingsSummary' || (repeatsSavings && (line.kind !== 'other' || !isAmongItems))) {
@@ -44,9 +49,15 @@ function getRoleCosts(line: ReceiptLine, amount: AmountCandidate, tally: Tally):
     const isLikely = tally.section === 'subtotal' && (amount.isNegative || line.kind !== 'saving');
     return isLikely ? { discount: 0, ignored: 1 } : { discount: 0.6, ignored: 0.1 };
   }
-  // A printed percentage tells whether the item's amount is from before or after the reduction.
+  // A percentage, or a regular price on the line above, tells whether the item's amount is from before or after the reduction.
   const isOfNetAmount = matchesPercentage(line, amount.magnitude, tally.lastItemAmount + amount.magnitude);
-  if (isOfNetAmount && !matchesPercentage(line, amount.magnitude, tally.lastItemAmount))
+  const isRegularPriceAbove =
+    lineAbove?.amounts[0]?.magnitude === tally.lastItemAmount + amount.magnitude &&
+    lineAbove.kind !== 'netPrice';
+  if (
+    isRegularPriceAbove ||
+    (isOfNetAmount && !matchesPercentage(line, amount.magnitude, tally.lastItemAmount))
+  )
     return { saving: 0, discount: 1.5 };
   if (line.kind === 'saving' && !amount.isNegative) return { saving: 0, discount: 1 };
   const isSubtractionLikely = amount.isNegative || line.isInPriceColumn;
@@ -55,17 +66,24 @@ function getRoleCosts(line: ReceiptLine, amount: AmountCandidate, tally: Tally):
     : { discount: 0.5, saving: 0.3 };
 }
 
-function readReduction(line: ReceiptLine, amount: AmountCandidate, tally: Tally): Reading[] {
+function readReduction(
+  line: ReceiptLine,
+  amount: AmountCandidate,
+  tally: Tally,
+  { lines }: SolverContext,
+): Reading[] {
   const keywordCost = amount.isNegative ? 0 : 1.5 * (1 - line.strength);
   if (amount.magnitude === 0) return [{ role: 'ignored', amount: 0, cost: 2 * keywordCost }];
   const key = `${line.kind} ${line.keyword} ${amount.isNegative} ${tally.section}`;
-  const readings: Reading[] = Object.entries(getRoleCosts(line, amount, tally)).map(([role, cost]) => ({
-    role: role as Role,
-    amount: amount.magnitude,
-    cost: cost + keywordCost + amount.cost,
-    source: amount,
-    convention: { key, cost: cost + keywordCost },
-  }));
+  const readings: Reading[] = Object.entries(getRoleCosts(line, amount, tally, lines[line.index - 1])).map(
+    ([role, cost]) => ({
+      role: role as Role,
+      amount: amount.magnitude,
+      cost: cost + keywordCost + amount.cost,
+      source: amount,
+      convention: { key, cost: cost + keywordCost },
+    }),
+  );
   // "15% off 3.62" under an item of 3.08 states the regular price.
   const isRegularPrice = line.numbers.some(
     ({ isPercentage, value }) =>
@@ -111,11 +129,11 @@ function listCandidateReadings(line: ReceiptLine, tally: Tally, context: SolverC
     case 'savingsSummary':
     case 'voucher':
       return listPrintedAmounts(line, context.fractionLength).flatMap((candidate) =>
-        readReduction(line, candidate, tally),
+        readReduction(line, candidate, tally, context),
       );
     case 'netPrice':
       return amount.isNegative
-        ? readReduction(line, amount, tally)
+        ? readReduction(line, amount, tally, context)
         : readNetPrice(amount, tally, keywordCost);
     case 'regularPrice':
       return [{ role: 'regularPrice', amount: amount.magnitude, cost: keywordCost + amount.cost }];
@@ -126,7 +144,7 @@ function listCandidateReadings(line: ReceiptLine, tally: Tally, context: SolverC
     default: {
       if (amount.isNegative) {
         const otherKindCost = line.kind === 'other' || line.kind === 'note' ? 0 : 2 * line.strength;
-        return readReduction(line, { ...amount, cost: amount.cost + otherKindCost }, tally);
+        return readReduction(line, { ...amount, cost: amount.cost + otherKindCost }, tally, context);
       }
       const isPlausible =
         tally.section === 'items' ? amount.magnitude <= tally.lastItemAmount : amount.magnitude < tally.sum;

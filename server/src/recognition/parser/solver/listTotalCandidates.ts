@@ -1,3 +1,5 @@
+import { computeSum } from '../../ocr/statistics';
+import { MIN_FIRM_STRENGTH } from '../lines/classifyLine';
 import { isAmountToken, toMagnitude } from '../lines/findAmounts';
 import type { AmountCandidate, LineKind, ReceiptLayout, ReceiptLine } from '../lines/ReceiptLine';
 
@@ -10,6 +12,8 @@ export interface TotalCandidate {
   cost: number;
   /** True when a payment, or the same amount on another line, confirms the digits. */
   isConfirmed: boolean;
+  /** True when other lines point to a different total. */
+  isContradicted: boolean;
   /** True for an unlabelled amount, which is the total only if the lines above add up to it. */
   requiresMatch: boolean;
 }
@@ -21,6 +25,7 @@ const SETTLEMENT_REWARD = 2.5;
 const REPETITION_REWARD = 0.6;
 const MAX_REPETITION_COUNT = 2;
 const TABLE_ROW_COST = 2;
+const CONTRADICTION_COST = 3;
 const LATER_TOTAL_COST = 2;
 /** "Balance due 0.00" usually follows the payment. */
 const ZERO_TOTAL_COST = 6;
@@ -34,8 +39,7 @@ const getMagnitude = (line: ReceiptLine) => line.amounts[0]!.magnitude;
 /** Returns the amounts that the payment lines settle: each payment, and their sum, minus the change. */
 function listSettledAmounts(payments: ReceiptLine[], change: number): number[] {
   const amounts = payments.map(getMagnitude);
-  const paymentSum = amounts.reduce((sum, amount) => sum + amount, 0);
-  return [...amounts, paymentSum].map((amount) => amount - change);
+  return [...amounts, computeSum(amounts)].map((amount) => amount - change);
 }
 
 /** Counts the item-like lines between `position` and the next summary line. */
@@ -52,72 +56,117 @@ function countFollowingItems(lines: ReceiptLine[], position: number): number {
     ).length;
 }
 
-/** Lists every amount that can be the total, with the evidence that does not depend on the items. */
-export function listTotalCandidates({ lines: allLines, fractionLength }: ReceiptLayout): TotalCandidate[] {
+/** What the lines of a receipt say about its total, apart from the items. */
+interface Evidence {
+  /** The lines with an amount. */
+  lines: ReceiptLine[];
+  /** Every well-formed amount on each of `lines`. */
+  magnitudesByLine: number[][];
+  payments: ReceiptLine[];
+  changeLine: ReceiptLine | undefined;
+  largestMagnitude: number;
+}
+
+const isWellFormed = (line: ReceiptLine) => line.amounts[0]!.cost < 1;
+
+function collectEvidence({ lines: allLines, fractionLength }: ReceiptLayout): Evidence {
   const lines = allLines.filter((line) => line.amounts.length > 0);
-  const amountsByLine = lines.map((line) =>
-    line.numbers
-      .filter((token) => isAmountToken(token, fractionLength))
-      .map(({ value }) => toMagnitude(value, fractionLength)),
-  );
-  const payments = lines.filter(
-    (line) => isKind(line, 'payment') && line.amounts[0]!.cost < 1 && getMagnitude(line) > 0,
-  );
-  const changeLine = lines.find(
-    (line) => isKind(line, 'change') && line.amounts[0]!.cost < 1 && getMagnitude(line) > 0,
-  );
-  const change = changeLine ? getMagnitude(changeLine) : 0;
-
-  const largestMagnitude = Math.max(...lines.filter(({ amounts }) => amounts[0]!.cost < 1).map(getMagnitude));
-
-  function weigh(position: number, magnitude: number, baseCost: number): Omit<TotalCandidate, 'source'> {
-    const line = lines[position]!;
-    const isSettled = listSettledAmounts(
-      payments.filter((payment) => payment !== line && line !== changeLine),
-      change,
-    ).includes(magnitude);
-    const repetitionCount = lines.filter(
-      (other, otherPosition) =>
-        other !== line &&
-        (otherPosition > position || other.strength >= MIN_STRENGTH) &&
-        amountsByLine[otherPosition]!.includes(magnitude),
-    ).length;
-    const hasLargerTotalBelow = lines
-      .slice(position + 1)
-      .some(
-        (other) =>
-          isKind(other, 'amountDue', 'total') &&
-          other.amounts[0]!.cost < 1 &&
-          getMagnitude(other) > magnitude,
+  const isPositive = (line: ReceiptLine) => isWellFormed(line) && getMagnitude(line) > 0;
+  return {
+    lines,
+    magnitudesByLine: lines.map(({ numbers, amounts }) => {
+      const otherTokens = numbers.filter(
+        (token) =>
+          fractionLength > 0 && isAmountToken(token, fractionLength) && token.end <= amounts[0]!.start,
       );
-    const cost =
-      baseCost -
-      (isSettled ? SETTLEMENT_REWARD : 0) -
-      REPETITION_REWARD * Math.min(MAX_REPETITION_COUNT, repetitionCount) +
-      (amountsByLine[position]!.length > 1 && fractionLength > 0 ? TABLE_ROW_COST : 0) +
-      (hasLargerTotalBelow ? LATER_TOTAL_COST : 0) +
-      (magnitude === 0 ? ZERO_TOTAL_COST : 0) +
-      FOLLOWING_ITEM_COST * countFollowingItems(lines, position);
-    const requiresMatch =
-      baseCost >= UNLABELLED_COST &&
+      return [amounts[0]!.magnitude, ...otherTokens.map(({ value }) => toMagnitude(value, fractionLength))];
+    }),
+    payments: lines.filter((line) => isKind(line, 'payment') && isPositive(line)),
+    changeLine: lines.find((line) => isKind(line, 'change') && isPositive(line)),
+    largestMagnitude: Math.max(...lines.filter(isWellFormed).map(getMagnitude)),
+  };
+}
+
+function weighCandidate(
+  evidence: Evidence,
+  position: number,
+  magnitude: number,
+  labelCost: number,
+): TotalCandidate {
+  const { lines, magnitudesByLine, payments, changeLine } = evidence;
+  const line = lines[position]!;
+  const isLabelled = isKind(line, 'amountDue', 'total');
+  const otherPayments = line === changeLine ? [] : payments.filter((payment) => payment !== line);
+  const settledAmounts = listSettledAmounts(otherPayments, changeLine ? getMagnitude(changeLine) : 0);
+  const isSettled = settledAmounts.includes(magnitude);
+  const isPrintedElsewhere = (amount: number, other: ReceiptLine, otherPosition: number) =>
+    other !== line &&
+    (otherPosition > position || other.strength >= MIN_STRENGTH) &&
+    magnitudesByLine[otherPosition]!.includes(amount);
+  const repetitionCount = lines.filter((other, otherPosition) =>
+    isPrintedElsewhere(magnitude, other, otherPosition),
+  ).length;
+  const laterTotals = lines
+    .slice(position + 1)
+    .filter((other) => isKind(other, 'amountDue', 'total') && isWellFormed(other))
+    .map(getMagnitude);
+  // Cash minus change, or a labelled total below an unlabelled amount, names another total.
+  const isContradicted =
+    (changeLine !== undefined &&
+      line !== changeLine &&
+      !isSettled &&
+      settledAmounts.some((amount) =>
+        lines.some(
+          (other, otherPosition) =>
+            otherPosition > position &&
+            other.index < changeLine.index &&
+            isPrintedElsewhere(amount, other, otherPosition),
+        ),
+      )) ||
+    (!isLabelled && !isSettled && laterTotals.length > 0 && !laterTotals.includes(magnitude));
+  const costs = [
+    labelCost,
+    isSettled && -SETTLEMENT_REWARD,
+    -REPETITION_REWARD * Math.min(MAX_REPETITION_COUNT, repetitionCount),
+    isContradicted && CONTRADICTION_COST,
+    magnitudesByLine[position]!.length > 1 && TABLE_ROW_COST,
+    laterTotals.some((laterTotal) => laterTotal > magnitude) && LATER_TOTAL_COST,
+    magnitude === 0 && ZERO_TOTAL_COST,
+    FOLLOWING_ITEM_COST * countFollowingItems(lines, position),
+  ];
+  return {
+    line,
+    magnitude,
+    cost: computeSum(costs.map(Number)),
+    isConfirmed: isSettled || repetitionCount > 0,
+    isContradicted,
+    requiresMatch:
+      labelCost >= UNLABELLED_COST &&
       line.strength < MIN_STRENGTH &&
       !isSettled &&
-      magnitude < largestMagnitude;
-    return { line, magnitude, cost, isConfirmed: isSettled || repetitionCount > 0, requiresMatch };
-  }
+      magnitude < evidence.largestMagnitude,
+  };
+}
 
-  return lines.flatMap((line, position): TotalCandidate[] => {
+/** Lists every amount that can be the total, with the evidence that does not depend on the items. */
+export function listTotalCandidates(layout: ReceiptLayout): TotalCandidate[] {
+  const evidence = collectEvidence(layout);
+  const { lines, payments, changeLine } = evidence;
+  return lines.flatMap((line, position) => {
     if (line === changeLine) {
       const tendered = Math.max(0, ...payments.filter(({ index }) => index < line.index).map(getMagnitude));
-      return tendered > change ? [weigh(position, tendered - change, COMPUTED_COST)] : [];
+      const magnitude = tendered - getMagnitude(line);
+      return magnitude > 0 ? [weighCandidate(evidence, position, magnitude, COMPUTED_COST)] : [];
     }
     const kindCost = KIND_COSTS[line.kind];
-    if (kindCost === undefined && line.strength >= 0.6) return [];
+    if (kindCost === undefined && line.strength >= MIN_FIRM_STRENGTH) return [];
     const isTendered = line.kind === 'payment' && changeLine !== undefined && changeLine.index > line.index;
     const labelCost =
-      UNLABELLED_COST + ((kindCost ?? UNLABELLED_COST) - UNLABELLED_COST) * Math.sqrt(line.strength);
+      UNLABELLED_COST +
+      ((kindCost ?? UNLABELLED_COST) - UNLABELLED_COST) * Math.sqrt(line.strength) +
+      (isTendered ? SETTLEMENT_REWARD : 0);
     return line.amounts.map((source) => ({
-      ...weigh(position, source.magnitude, labelCost + source.cost + (isTendered ? SETTLEMENT_REWARD : 0)),
+      ...weighCandidate(evidence, position, source.magnitude, labelCost + source.cost),
       source,
     }));
   });

@@ -41,7 +41,8 @@ export function explainsNeighbour(
 
 /** An unnamed amount needs a line without an amount next to it that can hold its name. */
 export function hasName(line: ReceiptLine, { lines }: ReceiptLayout): boolean {
-  const canHoldName = (other?: ReceiptLine) => other !== undefined && !other.isInPriceColumn;
+  const canHoldName = (other?: ReceiptLine) =>
+    other !== undefined && !other.isInPriceColumn && !other.text.endsWith(':');
   return line.label.text !== '' || canHoldName(lines[line.index - 1]) || canHoldName(lines[line.index + 1]);
 }
 
@@ -56,9 +57,16 @@ function isAmongItems({ index }: ReceiptLine, { lines }: ReceiptLayout): boolean
 
 /** An unnamed amount can repeat the one above it, or be that amount before the discount on the next line. */
 function restatesAmountAbove({ index, amounts }: ReceiptLine, { lines }: ReceiptLayout): boolean {
-  const above = lines[index - 1]?.amounts[0]?.magnitude;
+  const aboveLine = lines
+    .slice(Math.max(0, index - QUANTITY_LINE_RANGE), index)
+    .findLast(({ isInPriceColumn }) => isInPriceColumn);
+  const above = aboveLine?.amounts[0]!.magnitude;
   const below = lines[index + 1]?.kind === 'discount' ? lines[index + 1]!.amounts[0]?.magnitude : undefined;
-  return above !== undefined && [above, above + (below ?? 0)].includes(amounts[0]!.magnitude);
+  const { magnitude } = amounts[0]!;
+  return (
+    above !== undefined &&
+    (below ? magnitude === above + below : magnitude === above && aboveLine!.index === index - 1)
+  );
 }
 
 export function getUnitPriceOmission(

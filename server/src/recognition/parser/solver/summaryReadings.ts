@@ -5,6 +5,8 @@ import { getKeywordCost } from './keywordCost';
 import type { Reading, Section, SolverContext, Tally } from './Reading';
 
 const MATCH_REWARD = 1;
+/** Favours placing a gap at the subtotal, so that the lines below it can still be checked. */
+const RESTART_REBATE = 0.5;
 /** No tax is a larger share of the sum than this. */
 const MAX_TAX_RATE = 0.35;
 /** Rounding never reaches one unit of a currency with decimals, or 100 of one without. */
@@ -25,11 +27,14 @@ function readCheckpoint(line: ReceiptLine, amount: AmountCandidate, tally: Tally
     section: tally.section === 'items' ? 'subtotal' : tally.section,
   };
   if (amount.magnitude === 0) return [{ role: 'ignored', amount: 0, cost: 0 }];
-  const mismatchCost = getMismatchCost(amount.magnitude - tally.sum, amount.magnitude);
-  return [
-    skipped,
-    { ...checkpoint, cost: keywordCost + mismatchCost - 0.5, gap: amount.magnitude - tally.sum },
-  ];
+  // The printed sum can be from before or after the item discounts.
+  const gaps = new Set([amount.magnitude - tally.sum, amount.magnitude - tally.sum - tally.savingSum]);
+  const restarts = [...gaps].map((gap) => ({
+    ...checkpoint,
+    gap,
+    cost: keywordCost + getMismatchCost(gap, amount.magnitude) - RESTART_REBATE,
+  }));
+  return [skipped, ...restarts];
 }
 
 function readTax(
@@ -123,18 +128,17 @@ function readAmount(
         },
       ];
     case 'note':
-      return [
-        { role: 'ignored', amount: 0, cost: keywordCost },
-        ...readUnknownLine(line, amount, tally, context),
-      ];
+      return [{ role: 'ignored', amount: 0, cost: keywordCost }];
     default:
-      return line.kind === 'other' || line.strength < 0.6
-        ? readUnknownLine(line, amount, tally, context)
-        : [];
+      return [];
   }
 }
 
 /** Lists the ways in which a line can be a sum, tax, charge or payment. */
 export function listSummaryReadings(line: ReceiptLine, tally: Tally, context: SolverContext): Reading[] {
-  return line.amounts.flatMap((amount) => readAmount(line, amount, tally, context));
+  const isLabelUncertain = line.strength < MIN_FIRM_STRENGTH || line.kind === 'note';
+  return line.amounts.flatMap((amount) => [
+    ...readAmount(line, amount, tally, context),
+    ...(isLabelUncertain ? readUnknownLine(line, amount, tally, context) : []),
+  ]);
 }

@@ -96,8 +96,7 @@ export function scoreLanguages(texts: string[]): Map<Language, number> {
 
 export type KeywordFinder = (text: string) => KeywordMatch[];
 
-/** Returns a function that finds the keywords of a line, tolerating OCR errors in those of `languages`. */
-export function createKeywordFinder(languages: Language[]): KeywordFinder {
+function createKeywordFinder(languages: Language[]): KeywordFinder {
   const table = buildTable([
     ...languages.map((language) => VOCABULARIES[language]),
     INTERNATIONAL_VOCABULARY,
@@ -163,6 +162,17 @@ export function createKeywordFinder(languages: Language[]): KeywordFinder {
     }
     return matches;
   };
+}
+
+/** Holds at most one finder for each subset of the languages. */
+const finderByLanguages = new Map<string, KeywordFinder>();
+
+/** Returns a function that finds the keywords of a line, tolerating OCR errors in those of `languages`. */
+export function getKeywordFinder(languages: Language[]): KeywordFinder {
+  const orderedLanguages = LANGUAGES.filter((language) => languages.includes(language));
+  const key = orderedLanguages.join();
+  if (!finderByLanguages.has(key)) finderByLanguages.set(key, createKeywordFinder(orderedLanguages));
+  return finderByLanguages.get(key)!;
 }
 
 export function hasKeyword(matches: KeywordMatch[], ...kinds: KeywordKind[]): boolean {

@@ -9,7 +9,7 @@ export const INTERNATIONAL_VOCABULARY: Partial<Vocabulary> = {
   payment: `visa, mastercard, master card, master, maestro, amex, american express, v pay, paypal,
     apple pay, google pay, unionpay, tunai, bayaran, contant, pinnen, gotówka, karta, hotovost, kontant`,
   change: 'baki, kembali, kembalian, wisselgeld, reszta',
-  tax: 'btw, ptu, dph, moms, mva, kdv, ppn, cukai',
+  tax: 'btw, ptu, dph, moms, mva, kdv, ppn, cukai, podatek, sprzed opod, kwota',
   discount: 'korting, rabat, sleva, diskaun, diskon',
   rounding: 'afronding, pembundaran, pelarasan, zaokrouhlení',
   deposit: 'statiegeld',
