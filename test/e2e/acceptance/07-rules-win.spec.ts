@@ -1,8 +1,8 @@
-import { suggestMerchantCategory } from '@tallyroll/common/categorization/suggestMerchantCategory';
-
 import { expect, test } from '../support/fixtures';
 import { confirmImport, readTransactions } from '../support/importReview';
 import { importStatement } from '../support/importStatement';
+
+import { suggestMerchantCategory } from '@tallyroll/common/categorization/suggestMerchantCategory';
 
 const STATEMENT = `Date,Description,Amount
 2026-03-16,Lidl Coffee Supermarket,-4.20

@@ -50,8 +50,12 @@ test('import review', async ({ app, page, capture, t }) => {
   await capture('import-review-consent');
   await app.pressButton(t('importReview.consent.decline'));
   await capture('import-review-new');
-  await app.getButton('Trattoria Roma').evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  await app.getButton('Trattoria Roma').scrollIntoViewIfNeeded();
   await capture('import-review-suggestion');
+
+  await app.pressButton('Trattoria Roma');
+  await capture('import-review-suggestion-linked');
+  await app.pressButton(t('common.undo'));
 
   await openSection('duplicate');
   await capture('import-review-duplicates');
@@ -90,4 +94,11 @@ test('import review', async ({ app, page, capture, t }) => {
   await capture('import-history-undo');
   await app.pressButton(t('importReview.history.undo'));
   await capture('import-history-empty');
+});
+
+test('import review without transactions', async ({ app, capture, t }) => {
+  await app.launch();
+  await importStatement(app, t, 'Date,Description,Amount,Status\n2026-03-18,Kiosk am Park,-2.00,Declined');
+  await app.getText(t('importReview.empty.title')).waitFor();
+  await capture('import-review-empty');
 });

@@ -100,6 +100,11 @@ describe('positive rows', () => {
     expect(getCategoryIds(rows, {}, withCorrection('Lidl', 'household'))).toEqual(['income']);
   });
 
+  it("applies a rule for Income to a merchant's payments and not to purchases there", () => {
+    const rows = [{ description: 'LIDL', amount: 500, date: '2026-03-12' }, { description: 'LIDL' }];
+    expect(getCategoryIds(rows, {}, withRule('Lidl', 'merchant', 'income'))).toEqual(['income', 'groceries']);
+  });
+
   it('lets a rule decide', () => {
     const rows = [{ description: 'Rent share', amount: 40_000 }];
     expect(getCategoryIds(rows, {}, withRule('rent share', 'description', 'housing'))).toEqual(['housing']);

@@ -1,7 +1,8 @@
 import { getMccCategory } from '@tallyroll/common/categorization/mcc';
 
 import { categorizeCredits } from './categorizeCredits';
-import { createPayeeReader, createSuggestionFilter } from './createPayeeReader';
+import { createPayeeReader } from './createPayeeReader';
+import { createSuggestionFilter } from './createSuggestionFilter';
 import { forEachInChunks } from './forEachInChunks';
 import { matchRows } from './matchRows';
 import type { ImportReview, ReviewContext, ReviewRow, RowGroup } from './types';
@@ -31,7 +32,7 @@ export function* buildReview(
   parsedRows: readonly ParsedRow[],
   context: ReviewContext,
 ): ChunkedTask<ImportReview> {
-  const { accountId, ledger, categories } = context;
+  const { accountId, ledger, categories, rules } = context;
   const readPayee = createPayeeReader(context);
   const getDay = memoize(getDayNumber);
   const filterSuggestion = createSuggestionFilter(categories);
@@ -57,7 +58,7 @@ export function* buildReview(
   const period = getPeriod(parsedRows);
   const transactions = listTransactions(ledger);
   if (period) yield* scaleProgress(matchRows(rows, period, transactions, context, readPayee), 0.45, 0.9);
-  yield* scaleProgress(categorizeCredits(rows, transactions, readPayee), 0.9, 1);
+  yield* scaleProgress(categorizeCredits(rows, transactions, rules, readPayee), 0.9, 1);
 
   const rowsByGroup: ImportReview['rowsByGroup'] = { new: [], duplicate: [], transfer: [] };
   for (const row of rows) rowsByGroup[getRowGroup(row)].push(row);

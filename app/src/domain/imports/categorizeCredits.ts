@@ -2,6 +2,7 @@ import type { PayeeReader } from './createPayeeReader';
 import { forEachInChunks, runInSequence } from './forEachInChunks';
 import type { ReviewRow } from './types';
 import type { Categorization } from '../categorization/createCategorizer';
+import { createRuleMatcher, type Rule } from '../categorization/rule';
 import { INCOME_CATEGORY_ID, OTHER_CATEGORY_ID } from '../ledger/category';
 import { isSpending } from '../ledger/spending';
 import type { Transaction } from '../ledger/transaction';
@@ -38,13 +39,15 @@ function addPurchase(purchasesByMerchant: Map<string, Purchase[]>, merchantKey: 
 export function* categorizeCredits(
   rows: readonly ReviewRow[],
   transactions: readonly Transaction[],
+  rules: readonly Rule[],
   readPayee: PayeeReader,
 ): ChunkedTask<void> {
-  const credits = rows.filter((row) => row.parsed.amount > 0 && row.categorization.reason !== 'rule');
+  const credits = rows.filter((row) => row.parsed.amount > 0);
   if (credits.length === 0) return;
 
   const purchasesByMerchant = new Map(credits.map(({ merchantKey }) => [merchantKey, [] as Purchase[]]));
   const getKey = memoize(getMerchantKey);
+  const findRule = createRuleMatcher(rules);
   const isRefundText = memoize(hasRefundKeyword);
 
   function collectSavedPurchase(transaction: Transaction): void {
@@ -69,6 +72,12 @@ export function* categorizeCredits(
   function categorizeCredit(row: ReviewRow): void {
     const { date, amount, currency, description } = row.parsed;
     const { text, hasIncomeKeyword } = readPayee(description);
+    const rule = findRule({ merchant: row.merchant, description: text });
+    if (rule) {
+      row.categorization = { categoryId: rule.categoryId, reason: 'rule', rule };
+      return;
+    }
+
     const refundedPurchase = { date, amount: -amount, currency };
     const purchase = purchasesByMerchant
       .get(row.merchantKey)!

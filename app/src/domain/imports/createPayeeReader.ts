@@ -1,8 +1,8 @@
 import { suggestMerchantCategory } from '@tallyroll/common/categorization/suggestMerchantCategory';
 
 import type { ReviewContext } from './types';
-import { type Categorization, createCategorizer } from '../categorization/createCategorizer';
-import { type Category, INCOME_CATEGORY_ID } from '../ledger/category';
+import type { Categorization } from '../categorization/createCategorizer';
+import { INCOME_CATEGORY_ID } from '../ledger/category';
 import { cleanMerchantName } from '../merchants/cleanMerchantName';
 import { getMerchantKey } from '../merchants/getMerchantKey';
 import { memoize } from '../statements/memoize';
@@ -24,32 +24,14 @@ export interface Payee {
 
 export type PayeeReader = (description: string) => Payee;
 
-/** Returns a function that accepts a suggestion for a purchase, unless it is Income or a deleted category. */
-export function createSuggestionFilter(
-  categories: readonly Category[],
-): (categoryId: string | null) => Categorization {
-  const categorize = createCategorizer(
-    [],
-    [],
-    categories.filter(({ id }) => id !== INCOME_CATEGORY_ID),
-  );
-  return (categoryId) => categorize({ merchant: '' }, () => categoryId);
-}
-
 /** Most descriptions are unique only by their numbers, so each is analysed once without them. */
-export function createPayeeReader({ rules, categories, categorize }: ReviewContext): PayeeReader {
-  const filterSuggestion = createSuggestionFilter(categories);
+export function createPayeeReader({ rules, categorizePurchase }: ReviewContext): PayeeReader {
   const getKey = memoize(getMerchantKey);
   const readText = memoize((text): Payee => {
     const merchant = cleanMerchantName(text);
     const keywordCategoryId = suggestMerchantCategory(text);
     const hasIncomeKeyword = keywordCategoryId === INCOME_CATEGORY_ID;
-    const suggestedId = hasIncomeKeyword ? null : keywordCategoryId;
-    let categorization = categorize({ merchant, description: text }, () => suggestedId);
-    // A refund that the user moved to Income must not turn the merchant's purchases into income.
-    if (categorization.categoryId === INCOME_CATEGORY_ID && categorization.reason === 'correction') {
-      categorization = filterSuggestion(suggestedId);
-    }
+    const categorization = categorizePurchase({ merchant, description: text }, () => keywordCategoryId);
     return { merchant, merchantKey: getKey(merchant), text, hasIncomeKeyword, categorization };
   });
 

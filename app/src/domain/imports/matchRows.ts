@@ -1,7 +1,7 @@
 import type { PayeeReader } from './createPayeeReader';
 import { forEachInChunks, runInSequence } from './forEachInChunks';
-import { MAX_SETTLEMENT_DELAY_DAYS, matchStatementRows, type SavedRow } from './matchStatementRows';
 import { type LinkSuggestion, matchPurchases } from './matchPurchases';
+import { MAX_SETTLEMENT_DELAY_DAYS, matchStatementRows, type SavedRow } from './matchStatementRows';
 import { assignMatch, type Candidate, runMatchPass } from './runMatchPass';
 import type { ReviewContext, ReviewRow } from './types';
 import { type DateRange, getDayNumber, shiftDate } from '../calendar/calendarDates';

@@ -52,7 +52,7 @@ export interface ReviewContext {
   accounts: readonly Account[];
   categories: readonly Category[];
   rules: readonly Rule[];
-  categorize: Categorizer;
+  categorizePurchase: Categorizer;
   /** Returns null while the rate of the row's currency is unknown. */
   getBaseAmount(row: ParsedRow): number | null;
 }

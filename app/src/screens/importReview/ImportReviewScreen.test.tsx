@@ -4,6 +4,11 @@ import { buildLedger, buildTransaction } from '../../../../test/support/buildTra
 import { createTestServices } from '../../../../test/support/createTestStore';
 import { renderApp } from '../../../../test/support/renderApp';
 
+// Jest cannot run the dynamic import of the encoding detector.
+jest.mock('../../domain/statements/reading/decodeText', () => ({
+  decodeText: async (bytes) => new TextDecoder().decode(bytes),
+}));
+
 const STATEMENT = `Date,Description,Amount
 2026-03-16,Lidl,-4.20
 2026-03-15,Lidl,-5.00

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ImportDraft } from './importDraft';
-import { useReviewFormat } from './useReviewFormat';
 import { showToast } from '../../components/ui/toast';
 import { listRecategorizations } from '../../domain/imports/decisions';
 import { useRuleOffer } from '../../hooks/useRuleOffer';
@@ -27,7 +26,6 @@ export function useConfirmImport(
   const dispatch = useAppDispatch();
   const reportSave = useSaveFeedback();
   const offerRules = useRuleOffer();
-  const { formatCounts } = useReviewFormat();
   const { progress, runTask, cancelTask } = useCancellableTask();
 
   async function undoBatch(batchId: string) {
@@ -56,7 +54,7 @@ export function useConfirmImport(
       recordCorrections(listRecategorizations(reviewed.review, reviewed.decisions)),
     );
     onFinished(batch.id);
-    await reportSave(t('importReview.saved', { details: formatCounts(batch) }), {
+    await reportSave(t('importReview.saved'), {
       label: t('common.undo'),
       onPress: () => void undoBatch(batch.id),
     });

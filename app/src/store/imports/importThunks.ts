@@ -13,7 +13,7 @@ import { type ChunkOptions, runInChunks } from '../../domain/runInChunks';
 import type { ParsedRow } from '../../domain/statements/types';
 import { selectAccounts } from '../accounts/accountsSlice';
 import { selectCategories } from '../categories/categoriesSlice';
-import { selectCategorizer } from '../categories/selectCategorizer';
+import { selectPurchaseCategorizer } from '../categories/selectCategorizer';
 import { changeLedger } from '../ledger/changeLedger';
 import { selectLedger } from '../ledger/ledgerReducer';
 import { selectRateTable } from '../rates/ratesSlice';
@@ -30,7 +30,7 @@ export function getReviewContext(state: RootState, accountId: string): ReviewCon
     accounts: selectAccounts(state),
     categories: selectCategories(state),
     rules: selectRules(state),
-    categorize: selectCategorizer(state),
+    categorizePurchase: selectPurchaseCategorizer(state),
     getBaseAmount(row) {
       if (row.currency === baseCurrency) return row.amount;
       const rate = resolveRate(row, baseCurrency, selectRateTable(state))?.rate;

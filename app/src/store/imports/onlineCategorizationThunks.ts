@@ -1,6 +1,6 @@
 import { MAX_DESCRIPTIONS_PER_REQUEST } from '@tallyroll/common/api/categorize';
 
-import { createSuggestionFilter } from '../../domain/imports/createPayeeReader';
+import { createSuggestionFilter } from '../../domain/imports/createSuggestionFilter';
 import type { ReviewRow } from '../../domain/imports/types';
 import { OTHER_CATEGORY_ID } from '../../domain/ledger/category';
 import { listTransactions } from '../../domain/ledger/ledger';
