@@ -24,9 +24,6 @@ function parseMerchant(merchant: string) {
   return { leadingWord: leadingWord ?? fullName, fullName };
 }
 
-const isCharge = (transaction: Transaction) =>
-  transaction.amount < 0 && transaction.merchant !== '' && isSpending(transaction);
-
 function areChargesEqual(left: readonly Transaction[], right: readonly Transaction[] = []): boolean {
   return left.length === right.length && left.every((charge, index) => charge === right[index]);
 }
@@ -56,24 +53,37 @@ function collectChangedGroups(previous: GroupsByMonth, next: GroupsByMonth): Map
  */
 export function createSeriesDetector(): (ledger: Ledger, currentMonth: Month) => MerchantSeries[] {
   const parsedMerchants = new Map<string, ReturnType<typeof parseMerchant>>();
+  const fullNamesByKey = new Map<string, Set<string>>();
   const seriesByGroupKey = new Map<string, MerchantSeries[]>();
   let previousGroupsByMonth: GroupsByMonth = new Map();
 
-  function getParsedMerchant(merchant: string) {
-    return (
-      parsedMerchants.get(merchant) ?? parsedMerchants.set(merchant, parseMerchant(merchant)).get(merchant)!
-    );
+  function addMerchant(merchant: string) {
+    const parsedMerchant = parseMerchant(merchant);
+    const { leadingWord, fullName } = parsedMerchant;
+    parsedMerchants.set(merchant, parsedMerchant);
+    fullNamesByKey.set(leadingWord, (fullNamesByKey.get(leadingWord) ?? new Set<string>()).add(fullName));
+    return parsedMerchant;
   }
 
-  const groupMonth = memoizeByMonth((transactions) =>
-    groupCharges(transactions.filter(isCharge), ({ merchant }) => getParsedMerchant(merchant).leadingWord),
-  );
+  // One loop without callbacks, because it visits every transaction of the history at launch.
+  const groupMonth = memoizeByMonth((transactions) => {
+    const chargesByKey = new Map<string, Transaction[]>();
+    for (const transaction of transactions) {
+      const { amount, merchant } = transaction;
+      if (amount >= 0 || merchant === '' || !isSpending(transaction)) continue;
+      const { leadingWord } = parsedMerchants.get(merchant) ?? addMerchant(merchant);
+      const group = chargesByKey.get(leadingWord);
+      if (group) group.push(transaction);
+      else chargesByKey.set(leadingWord, [transaction]);
+    }
+    return chargesByKey;
+  });
 
   /** Unrelated merchants can share a leading word, so what the group leaves over is examined name by name. */
-  function findGroupSeries(charges: readonly Transaction[]): Series[] {
+  function findGroupSeries(groupKey: string, charges: readonly Transaction[]): Series[] {
     const groupSeries = findSeries(charges);
-    if (charges.every(({ merchant }) => merchant === charges[0]!.merchant)) return groupSeries;
-    const chargesByName = groupCharges(charges, ({ merchant }) => getParsedMerchant(merchant).fullName);
+    if (fullNamesByKey.get(groupKey)!.size === 1) return groupSeries;
+    const chargesByName = groupCharges(charges, ({ merchant }) => parsedMerchants.get(merchant)!.fullName);
     const otherNames = [...chargesByName.values()].filter(
       (nameCharges) => omitSeries(nameCharges, groupSeries).length === nameCharges.length,
     );
@@ -88,7 +98,7 @@ export function createSeriesDetector(): (ledger: Ledger, currentMonth: Month) =>
     previousGroupsByMonth = groupsByMonth;
 
     for (const [groupKey, charges] of changedGroups) {
-      const groupSeries = findGroupSeries(charges).map((series) => ({ ...series, groupKey }));
+      const groupSeries = findGroupSeries(groupKey, charges).map((series) => ({ ...series, groupKey }));
       if (groupSeries.length > 0) seriesByGroupKey.set(groupKey, groupSeries);
       else seriesByGroupKey.delete(groupKey);
     }

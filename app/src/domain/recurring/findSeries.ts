@@ -49,6 +49,7 @@ export function omitSeries(
 }
 
 function isNearDaily(charges: readonly Transaction[]): boolean {
+  if (charges.length < NEAR_DAILY.chargeDayCount) return false;
   const dates = new Set<string>();
   const oldestCharge = charges.find(({ date }) => dates.add(date).size === NEAR_DAILY.chargeDayCount);
   return oldestCharge !== undefined && getGapDays(charges[0]!, oldestCharge) < NEAR_DAILY.spanDays;
@@ -127,16 +128,16 @@ function isSuperseded(series: Series, laterSeries: Series): boolean {
 
 /** Rejects most occasional merchants before the search, which is slower. */
 function hasSimilarAmounts(charges: readonly Transaction[]): boolean {
-  const amounts = Float64Array.from(charges, ({ amount }) => amount).sort();
-  return amounts.some(
-    (amount, index) =>
-      isSimilarAmount(amounts[index - 1] ?? NaN, amount) &&
-      isSimilarAmount(amounts[index + 1] ?? NaN, amount),
-  );
+  const amounts = new Float64Array(charges.map(({ amount }) => amount)).sort();
+  for (let index = 1; index < amounts.length - 1; index++) {
+    const amount = amounts[index]!;
+    if (isSimilarAmount(amounts[index - 1]!, amount) && isSimilarAmount(amounts[index + 1]!, amount))
+      return true;
+  }
+  return false;
 }
 
 function findCurrencySeries(charges: readonly Transaction[]): Series[] {
-  if (!hasSimilarAmounts(charges)) return [];
   const variablePriceSeries = findVariablePriceSeries(charges);
   const allSeries = [
     ...variablePriceSeries,
@@ -150,6 +151,6 @@ function findCurrencySeries(charges: readonly Transaction[]): Series[] {
 
 /** Finds the series among the `charges` of one merchant. */
 export function findSeries(charges: readonly Transaction[]): Series[] {
-  if (charges.length < MIN_CHARGE_COUNT || isNearDaily(charges)) return [];
+  if (charges.length < MIN_CHARGE_COUNT || isNearDaily(charges) || !hasSimilarAmounts(charges)) return [];
   return [...groupCharges(charges, ({ currency }) => currency).values()].flatMap(findCurrencySeries);
 }
