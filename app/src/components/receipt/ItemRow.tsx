@@ -24,11 +24,11 @@ export function ItemRow({ item, currency, isUncertain, onEdit, onRecategorize }:
   const price = formatMoney(item.total, currency);
 
   const heading = (
-    <View className="flex-row items-start gap-2">
-      <Text variant="row" numberOfLines={2} className="flex-1">
+    <View className="flex-row flex-wrap items-start justify-end gap-x-2">
+      <Text variant="row" numberOfLines={2} className="shrink grow basis-28">
         {item.name}
       </Text>
-      <View className="max-w-[60%] flex-row flex-wrap items-center justify-end gap-x-1.5">
+      <View className="max-w-full flex-row flex-wrap items-center justify-end gap-x-1.5">
         {item.discount > 0 && (
           <Text variant="caption" color="textSecondary" isNumeric className="line-through">
             {formatMoney(item.total + item.discount, currency)}

@@ -16,6 +16,9 @@ import { createNameField } from '../../../schemas/receiptForms';
 import { PhotoThumbnail } from '../PhotoThumbnail';
 import { ValueSheet } from './ValueSheet';
 
+/** A longer total would wrap on a 320-point screen. */
+const MAX_LARGE_TOTAL_LENGTH = 10;
+
 interface ReceiptHeadingProps {
   scanId: string;
   draft: ReceiptDraft;
@@ -75,7 +78,11 @@ export function ReceiptHeading({ scanId, draft, onChangeStore, onChangeTotal }: 
           className="min-h-11 max-w-full justify-center"
         >
           <UncertainOutline isUncertain={isTotalUncertain}>
-            <Text variant="title" weight="bold" className="shrink">
+            <Text
+              variant={totalText.length > MAX_LARGE_TOTAL_LENGTH ? 'section' : 'title'}
+              weight="bold"
+              className="shrink"
+            >
               {totalText}
             </Text>
           </UncertainOutline>
