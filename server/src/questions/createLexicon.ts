@@ -29,7 +29,8 @@ export function createLexicon(vocabulary: Vocabulary): Lexicon {
     addList(list, (index) => ({ period: { kind: 'relative', unit, offset: 0 - index } }));
 
   for (const [role, entry] of getEntries(vocabulary.roles)) phrases.addPhrases(entry, { role });
-  for (const [category, entry] of getEntries(vocabulary.categories)) phrases.addPhrases(entry, { category });
+  for (const [category, entry] of [vocabulary.categories, vocabulary.services].flatMap(getEntries))
+    phrases.addPhrases(entry, { category });
   for (const [unit, entry] of getEntries(vocabulary.units)) phrases.addPhrases(entry, { unit });
   for (const [key, entry] of getEntries(vocabulary.numbers))
     phrases.addPhrases(entry, { number: Number(key) });

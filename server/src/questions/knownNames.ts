@@ -1,13 +1,14 @@
 import { chains } from '@tallyroll/common/categorization/merchantTerms/chains';
 import { onlineServices } from '@tallyroll/common/categorization/merchantTerms/onlineServices';
 import { suggestItemCategory } from '@tallyroll/common/categorization/suggestItemCategory';
+import { tokenizeText } from '@tallyroll/common/text';
 
 import { PhraseTrie } from './PhraseTrie';
 
 /** Brands that people say in a shorter form than a bank statement prints. */
 const SPOKEN_BRANDS = `google, steam, paypal, pret, costa, m&s, marks and spencer, sainsbury's, trader joe's,
   nando's, mcdonald's, mcdo, macdo, maccies, el corte inglés, the body shop, la poste, disney+, 99 app, яндекс,
-  яндекс такси, нов* пошт*, розетці, красно* и бело*, амазон, нетфлікс, нетфликс, убер, болт, глово, спотіфай, спотифай`;
+  яндекс такси, нов* пошт*, розетці, красно* и бело*, метро, амазон, нетфлікс, нетфликс, убер, болт, глово, спотіфай, спотифай`;
 const CYRILLIC_WORD_PATTERN = /(\p{Script=Cyrillic}{4,}?)[аеиоуыяіє]?(?!\p{L}|\*)/gu;
 const CASE_ENDING_PATTERN = /(?<=\p{Script=Cyrillic}{2})(?:ою|ой|ом|ів|ов|[аеиоуыюяі])$/u;
 const DICTIONARY_ENDINGS = ['', 'а', 'о'];
@@ -27,6 +28,10 @@ function createBrandTrie(): PhraseTrie<true> {
 export function countBrandWords(words: readonly string[], index: number): number {
   brands ??= createBrandTrie();
   return brands.findPhrase(words, index)?.wordCount ?? 0;
+}
+
+export function isKnownBrand(name: string): boolean {
+  return countBrandWords(tokenizeText(name), 0) > 0;
 }
 
 /** True when `term` contains the name of a common product, in any grammatical case. */

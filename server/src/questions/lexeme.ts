@@ -44,3 +44,14 @@ export function findPredecessor(lexemes: readonly Lexeme[], index: number): Lexe
     .slice(0, index)
     .findLast((lexeme) => !hasRole(lexeme, 'article') || hasRole(lexeme, 'merchantPreposition'));
 }
+
+/** Returns the lexeme that introduces the list which `lexemes[index]` belongs to: "at" in "at Lidl and Aldi". */
+export function findIntroducer(lexemes: Lexeme[], index: number): Lexeme | undefined {
+  const predecessor = findPredecessor(lexemes, index);
+  if (!hasRole(predecessor, 'conjunction')) return predecessor;
+  const siblingIndex = lexemes
+    .slice(0, index)
+    .findLastIndex((lexeme) => !hasRole(lexeme, 'conjunction', 'article'));
+  const sibling = lexemes[siblingIndex];
+  return sibling?.isTerm || sibling?.category ? findIntroducer(lexemes, siblingIndex) : undefined;
+}

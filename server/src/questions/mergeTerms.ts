@@ -1,9 +1,10 @@
-import { isKnownItem } from './knownNames';
+import { isKnownBrand, isKnownItem } from './knownNames';
 import { containsRole, findPredecessor, hasRole, type Lexeme } from './lexeme';
 import type { Vocabulary } from './vocabulary/Vocabulary';
 
 const CAPITALIZED_PATTERN = /^\p{Lu}/u;
 const LOWER_CASE_WORD_PATTERN = /(?:^|\s)\p{Ll}/u;
+const INNER_CAPITALIZED_WORD_PATTERN = /\s\p{Lu}\S*\s+$/u;
 const SENTENCE_START_PATTERN = /(?:^|[.?!:]\s)[\s¿¡"«]*$/;
 const APOSTROPHE_PATTERN = /^['’ʼ`]$/;
 const JOINER_PATTERN = /^['’ʼ`.-]?$/;
@@ -21,8 +22,8 @@ function createTerm(question: string, first: Lexeme, last: Lexeme): Lexeme {
   };
 }
 
-function markProperNouns(question: string, lexemes: Lexeme[], vocabulary: Vocabulary): Lexeme[] {
-  if (vocabulary.capitalizesNouns || !LOWER_CASE_WORD_PATTERN.test(question)) return lexemes;
+function markProperNouns(question: string, lexemes: Lexeme[]): Lexeme[] {
+  if (!LOWER_CASE_WORD_PATTERN.test(question)) return lexemes;
   return lexemes.map((lexeme) => ({
     ...lexeme,
     isProperNoun:
@@ -33,7 +34,11 @@ function markProperNouns(question: string, lexemes: Lexeme[], vocabulary: Vocabu
   }));
 }
 
-/** Turns capitalized vocabulary words into terms where they are part of a name: "at Total", "Café Central". */
+function isUnknownName(lexeme: Lexeme | undefined): boolean {
+  return lexeme !== undefined && lexeme.isTerm && lexeme.isProperNoun && !lexeme.isBrand;
+}
+
+/** Turns capitalized vocabulary words into terms where they are part of a name: "at Total", "Café de Flore". */
 function convertNameWords(question: string, lexemes: Lexeme[]): Lexeme[] {
   return lexemes.map((lexeme, index) => {
     if (lexeme.isTerm || !lexeme.isProperNoun) return lexeme;
@@ -41,9 +46,24 @@ function convertNameWords(question: string, lexemes: Lexeme[]): Lexeme[] {
     const runEnd = lexemes.findIndex(({ isProperNoun }, otherIndex) => otherIndex > index && !isProperNoun);
     const run = lexemes.slice(runStart, runEnd < 0 ? undefined : runEnd);
     const followsPreposition = hasRole(findPredecessor(lexemes, runStart), 'merchantPreposition');
-    const isInName =
-      run.some(({ isTerm }) => isTerm) || (followsPreposition && !run.every(({ category }) => category));
+    const isLinkedToName = hasRole(lexemes[index + 1], 'link') && isUnknownName(lexemes[index + 2]);
+    const isCategoryName =
+      run.every(({ category }) => category) && !isLinkedToName && !isKnownBrand(lexeme.text);
+    const isInName = run.some(({ isTerm }) => isTerm) || (followsPreposition && !isCategoryName);
     return isInName ? createTerm(question, lexeme, lexeme) : lexeme;
+  });
+}
+
+/** Where nouns are capitalized, an unknown lower-case word after one is a verb: "von Netflix zurückgeholt". */
+function markUnknownVerbs(question: string, lexemes: Lexeme[]): Lexeme[] {
+  return lexemes.map((lexeme, index) => {
+    const isVerb =
+      isCommonNoun(lexeme) &&
+      LOWER_CASE_WORD_PATTERN.test(lexeme.text) &&
+      INNER_CAPITALIZED_WORD_PATTERN.test(question.slice(0, lexeme.start)) &&
+      !lexemes[index + 1]?.isTerm &&
+      !isKnownItem(lexeme.text);
+    return isVerb ? { ...lexeme, isTerm: false, roles: ['unsupported'] } : lexeme;
   });
 }
 
@@ -51,6 +71,7 @@ function convertNameWords(question: string, lexemes: Lexeme[]): Lexeme[] {
 function isOneWord(question: string, left: Lexeme, right: Lexeme): boolean {
   const joiner = question.slice(left.end, right.start);
   if (!JOINER_PATTERN.test(joiner) || /^[,;-]$/.test(left.text) || /^[,;]$/.test(right.text)) return false;
+  if (left.isBrand && right.category) return false;
   if (left.isTerm) return !hasRole(right, 'spendingNoun', 'purchaseNoun', 'occasionNoun', 'visitVerb');
   return right.isTerm && joiner !== '' && !APOSTROPHE_PATTERN.test(joiner);
 }
@@ -110,7 +131,10 @@ function resolveOccasions(lexemes: Lexeme[]): Lexeme[] {
 export function mergeTerms(question: string, lexemes: Lexeme[], vocabulary: Vocabulary): Lexeme[] {
   const expectsObject = containsRole(lexemes, 'buyVerb');
   const merged: Lexeme[] = [];
-  for (const lexeme of convertNameWords(question, markProperNouns(question, lexemes, vocabulary))) {
+  const markedLexemes = vocabulary.capitalizesNouns
+    ? markUnknownVerbs(question, lexemes)
+    : convertNameWords(question, markProperNouns(question, lexemes));
+  for (const lexeme of markedLexemes) {
     const previous = merged.at(-1);
     const beforePrevious = merged.at(-2);
     if (previous && (isOneWord(question, previous, lexeme) || isOneTerm(previous, lexeme, expectsObject))) {

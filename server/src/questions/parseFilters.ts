@@ -1,7 +1,8 @@
 import type { SpendingQuery } from '@tallyroll/common/api/ask';
 
 import { isKnownItem } from './knownNames';
-import { containsRole, findPredecessor, hasRole, type Lexeme } from './lexeme';
+import { containsRole, findIntroducer, hasRole, type Lexeme } from './lexeme';
+import { parseCategories } from './parseCategories';
 import type { Role } from './vocabulary/Vocabulary';
 
 export type Filters = Pick<SpendingQuery, 'categories' | 'merchants' | 'itemTerms'>;
@@ -10,17 +11,6 @@ type TermKind = 'merchants' | 'itemTerms';
 const NOUN_ROLES: Role[] = ['spendingNoun', 'purchaseNoun', 'merchantNoun'];
 const PREPOSITION_ROLES: Role[] = ['merchantPreposition', 'topicPreposition'];
 const CYRILLIC_PATTERN = /\p{Script=Cyrillic}/u;
-
-/** Returns the lexeme that introduces the list which `lexemes[index]` belongs to: "at" in "at Lidl and Aldi". */
-function findIntroducer(lexemes: Lexeme[], index: number): Lexeme | undefined {
-  const predecessor = findPredecessor(lexemes, index);
-  if (!hasRole(predecessor, 'conjunction')) return predecessor;
-  const siblingIndex = lexemes
-    .slice(0, index)
-    .findLastIndex((lexeme) => !hasRole(lexeme, 'conjunction', 'article'));
-  const sibling = lexemes[siblingIndex];
-  return sibling?.isTerm || sibling?.category ? findIntroducer(lexemes, siblingIndex) : undefined;
-}
 
 /** A term without a preposition must be an object or a known name. Otherwise it is a word that was not understood. */
 function isInTermPosition(lexemes: Lexeme[], index: number): boolean {
@@ -32,11 +22,7 @@ function isInTermPosition(lexemes: Lexeme[], index: number): boolean {
   const lacksObject = containsRole(lexemes, 'buyVerb') && !containsRole(lexemes, 'what');
   if (lacksObject || containsRole(lexemes, 'costVerb')) return true;
   const isSingleWord = !term.text.includes(' ');
-  if (
-    isSingleWord &&
-    hasRole(introducer, 'sum', 'count', 'average', 'max', 'min') &&
-    !containsRole(lexemes, 'filler')
-  )
+  if (isSingleWord && hasRole(introducer, 'sum', 'average', 'max', 'min') && !containsRole(lexemes, 'filler'))
     return true;
   return isKnownItem(term.text) || (term.isProperNoun && containsRole(lexemes, 'visitVerb'));
 }
@@ -59,25 +45,6 @@ function classifyTerm(lexemes: Lexeme[], index: number): TermKind {
   const isForeignScript =
     !CYRILLIC_PATTERN.test(term.text) && lexemes.some(({ text }) => CYRILLIC_PATTERN.test(text));
   return isForeignScript ? 'merchants' : 'itemTerms';
-}
-
-/** Italian "spesa" is groceries in "per la spesa" and an expense in "la spesa più alta". */
-function namesCategory(lexemes: Lexeme[], index: number, hasMerchant: boolean): boolean {
-  if (!hasRole(lexemes[index], 'spendingNoun', 'purchaseNoun', 'visitVerb')) return true;
-  const introducer = findIntroducer(lexemes, index);
-  if (hasRole(introducer, 'categoryNoun')) return true;
-  const governor = introducer && lexemes[lexemes.indexOf(introducer) - 1];
-  const isAggregated =
-    !containsRole(lexemes, 'spendVerb') &&
-    hasRole(governor, 'sum', 'count', 'average', 'list', 'breakdown', 'max', 'min');
-  const isModified = hasRole(lexemes[index + 1], 'max', 'min', 'average');
-  const isOnlyFilter = !hasMerchant && !lexemes[index + 1]?.category && !lexemes[index + 1]?.isTerm;
-  const isPriced =
-    lexemes[index]!.category === 'groceries' &&
-    containsRole(lexemes, 'costVerb') &&
-    !containsRole(lexemes, 'max', 'min');
-  const isTopic = hasRole(introducer, 'topicPreposition') && !isAggregated;
-  return (isTopic || isPriced) && !isModified && isOnlyFilter;
 }
 
 /** Terms of one kind are alternatives, so each after the first needs an "and" or an "or", or is a brand beside another. */
@@ -118,11 +85,10 @@ export function parseFilters(lexemes: Lexeme[]): Filters | null {
   if (!isList(lexemes, terms.merchants) || !isList(lexemes, terms.itemTerms) || hasMixedList(lexemes))
     return null;
 
-  const categories = lexemes.flatMap(({ category }, index) =>
-    category && namesCategory(lexemes, index, terms.merchants.length > 0) ? [category] : [],
-  );
+  const categories = parseCategories(lexemes, terms.merchants);
+  if (!categories) return null;
   return {
-    categories: [...new Set(categories)],
+    categories,
     merchants: terms.merchants.map(({ text }) => text),
     itemTerms: terms.itemTerms.map(({ text }) => text),
   };

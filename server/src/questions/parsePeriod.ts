@@ -124,5 +124,8 @@ export function parsePeriod(lexemes: Lexeme[]): ParsedPeriod | null {
   const remainingLexemes = lexemes.filter((lexeme) => !usedLexemes.has(lexeme));
   // "Since" or "before" is left over when its period is unknown: "since my move".
   if (remainingLexemes.some(isBoundaryWord)) return null;
+  // A modifier that is cut off from its unit, as in "the last financial year", would leave the current unit.
+  const isBareUnit = parts.length > 0 && parts.every(({ kind }) => kind === 'unit');
+  if (isBareUnit && containsRole(remainingLexemes, 'previous', 'trailing', 'penultimate')) return null;
   return { period, averageUnit: allParts.find((part) => part.kind === 'frequency')?.unit, remainingLexemes };
 }

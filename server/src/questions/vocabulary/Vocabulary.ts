@@ -28,6 +28,8 @@ export interface SpendingPhrases {
   buyVerb: Phrases;
   costVerb: Phrases;
   visitVerb: Phrases;
+  /** Names food as a noun, and eating out beside a `visitVerb`. */
+  mealVerb?: Phrases;
   /** Money as a whole: "spending". */
   spendingNoun: Phrases;
   /** Single transactions: "purchases". */
@@ -108,6 +110,11 @@ export interface Vocabulary {
   roles: SyntaxPhrases & SpendingPhrases & AggregatePhrases & GroupingPhrases & PeriodPhrases;
   /** A phrase that is also a spending noun or a verb names its category only after a `topicPreposition`. */
   categories: Record<CategoryKey, Phrases>;
+  /**
+   * Services, bills and venues that select their whole category. A bank row names "Shell" but not "petrol",
+   * so they would match nothing as item terms.
+   */
+  services: Partial<Record<CategoryKey, Phrases>>;
   units: Record<PeriodUnit | 'fortnight' | 'halfYear', Phrases>;
   /** "Daily", "weekly", "monthly" and "yearly". */
   frequencies: [day: Phrases, week: Phrases, month: Phrases, year: Phrases];
