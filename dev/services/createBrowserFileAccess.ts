@@ -13,6 +13,7 @@ export function createBrowserFileAccess(): FileAccess {
         name: file.name,
         byteCount: file.size,
         readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+        readText: () => file.text(),
       };
     },
     async shareFile({ name, mimeType, text }) {

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createTestServices } from './createTestStore';
 import { App } from '../../app/src/App';
@@ -6,10 +7,12 @@ import type { PersistedState } from '../../app/src/store/rootReducer';
 import { createOnboardedState } from '../../dev/sampleData/createSampleState';
 import { storeState } from '../../dev/sampleData/storeState';
 
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** Renders the whole app on the onboarded state plus `state`, and waits for Home. */
 export async function renderApp(state: Partial<PersistedState> = {}, services = createTestServices()) {
   await storeState(services.keyValueStore, { ...createOnboardedState(), ...state });
   render(<App services={services} />);
-  await screen.findByRole('tab', { name: 'Home' });
+  await screen.findByRole('button', { name: 'Add spending' });
   return services;
 }

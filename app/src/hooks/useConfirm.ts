@@ -15,7 +15,7 @@ type Confirm = (request: ConfirmRequest) => Promise<boolean>;
 
 export const ConfirmContext = createContext<Confirm | null>(null);
 
-/** Returns a function that asks a question in a sheet and resolves to the answer. Close other sheets first. */
+/** Returns a function that asks a question in a sheet and resolves to the answer. An open Sheet covers it. */
 export function useConfirm(): Confirm {
   const confirm = use(ConfirmContext);
   if (!confirm) throw new Error('useConfirm requires a ConfirmProvider');

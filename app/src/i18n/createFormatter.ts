@@ -42,6 +42,11 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Intl on iOS would round a half to the even neighbour. */
+function roundHalfUp(value: number): number {
+  return Math.sign(value) * Math.round(Math.abs(value));
+}
+
 /** Creates the number and date formatters of `locale`. Intl objects are slow to create, so each is cached. */
 export function createFormatter(locale: string) {
   const numberFormats = new Map<string, Intl.NumberFormat>();
@@ -70,7 +75,10 @@ export function createFormatter(locale: string) {
 
     formatMoney(minorUnits: number, currency: string, { hasPlusSign, isRounded }: MoneyOptions = {}): string {
       const exponent = getCurrencyExponent(currency);
-      const text = formatCurrency(minorUnits / 10 ** exponent, currency, isRounded ? 0 : exponent);
+      const value = minorUnits / 10 ** exponent;
+      const text = isRounded
+        ? formatCurrency(roundHalfUp(value), currency, 0)
+        : formatCurrency(value, currency, exponent);
       return hasPlusSign && minorUnits > 0 ? `+${text}` : text;
     },
 
@@ -82,7 +90,7 @@ export function createFormatter(locale: string) {
       formatWithOptions(Number(value), { maximumFractionDigits: MAX_FRACTION_DIGITS }),
 
     /** Formats 0.41 as "41%". */
-    formatPercent: (ratio: number) => formatWithOptions(ratio, { style: 'percent' }),
+    formatPercent: (ratio: number) => formatWithOptions(roundHalfUp(ratio * 100) / 100, { style: 'percent' }),
 
     /** Formats a decimal string for a text field: the locale's decimal separator and no grouping. */
     formatDecimalInput: (decimal: string) => decimal.replace('.', decimalSeparator),

@@ -37,7 +37,8 @@ export function RootNavigator() {
   const screens = useAppSelector(selectIsOnboarded) ? MAIN_SCREENS : onboardingScreens;
   return (
     <NavigationContainer theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* Swiping back only from the edge leaves other horizontal drags to the photo, charts and lists. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen
             key={name}

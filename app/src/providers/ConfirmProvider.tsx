@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import { Button } from '../components/ui/Button';
 import { IconCircle } from '../components/ui/IconTile';
-import { Sheet } from '../components/ui/Sheet';
+import { OverlaySheet } from '../components/ui/OverlaySheet';
 import { Text } from '../components/ui/Text';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { ConfirmContext, type ConfirmRequest } from '../hooks/useConfirm';
 
 interface PendingRequest extends ConfirmRequest {
@@ -21,8 +22,9 @@ function ConfirmSheet({
 }) {
   const { t } = useTranslation();
   const { icon, title, message, confirmLabel, cancelLabel, isDestructive } = request;
+  useAnnouncement(title);
   return (
-    <Sheet
+    <OverlaySheet
       onClose={() => onAnswer(false)}
       footer={
         <>
@@ -48,7 +50,7 @@ function ConfirmSheet({
           {message}
         </Text>
       </View>
-    </Sheet>
+    </OverlaySheet>
   );
 }
 
@@ -69,7 +71,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <View aria-hidden={currentRequest !== undefined} collapsable={false} className="flex-1">
+        {children}
+      </View>
       {currentRequest && <ConfirmSheet request={currentRequest} onAnswer={answerRequest} />}
     </ConfirmContext>
   );

@@ -1,7 +1,10 @@
 export interface PickedFile {
   name: string;
   byteCount: number;
+  /** A file can be read once, by either method. */
   readBytes(): Promise<Uint8Array>;
+  /** Decodes the file as UTF-8. */
+  readText(): Promise<string>;
 }
 
 export interface OutgoingFile {

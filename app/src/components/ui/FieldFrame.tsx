@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -30,6 +31,7 @@ export function FieldFrame({
   isFocused,
   children,
 }: FieldProps & { isFocused?: boolean; children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <>
       <View

@@ -33,6 +33,8 @@ export function SegmentedControl<Value extends string>({
             className="flex-auto py-1"
           >
             <View
+              // Android drops the radius of a flattened view that later gains a background.
+              collapsable={false}
               className={`min-h-9 items-center justify-center rounded-full px-2 ${isSelected ? 'bg-primary' : 'bg-transparent'}`}
             >
               <Text variant="label" color={isSelected ? 'onPrimary' : idleColor} numberOfLines={1}>

@@ -19,7 +19,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
+          style={{ alignSelf: 'center' }}
           value={isOn}
           onValueChange={onChange}
           hitSlop={12}

@@ -43,10 +43,17 @@ export function useTypography({ variant = 'body', weight, color = 'text' }: Typo
 export function Text({ variant, weight, color, isNumeric, style, ...props }: TextProps) {
   const text = typeof props.children === 'string' ? props.children : undefined;
   const { fontStyle, lineHeight, maxFontSizeMultiplier } = useTypography({ variant, weight, color }, text);
+  // With a fixed line height, iOS can shrink fitted text to 4 points.
+  const fixedLineHeight = props.adjustsFontSizeToFit ? undefined : lineHeight;
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[fontStyle, { lineHeight, minWidth: 0 }, isNumeric && { fontVariant: ['tabular-nums'] }, style]}
+      style={[
+        fontStyle,
+        { lineHeight: fixedLineHeight, minWidth: 0 },
+        isNumeric && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
       {...props}
     />
   );

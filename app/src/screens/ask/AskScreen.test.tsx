@@ -4,7 +4,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildLedger, buildTransaction } from '../../../../test/support/buildTransaction';
 import { createTestServices } from '../../../../test/support/createTestStore';
 import { grantPremium } from '../../../../test/support/premiumUser';
-import { renderApp } from '../../../../test/support/renderApp';
+import { renderApp, TAB_ROLE } from '../../../../test/support/renderApp';
 
 const TOTAL_QUERY = {
   period: null,
@@ -19,7 +19,7 @@ async function submitQuestion(askQuestion) {
   const services = createTestServices({ askQuestion });
   const ledger = buildLedger([buildTransaction({ amount: -1250 })]);
   await renderApp({ ledger, ...(await grantPremium(services)) }, services);
-  await userEvent.press(screen.getByRole('tab', { name: 'Ask' }));
+  await userEvent.press(screen.getByRole(TAB_ROLE, { name: 'Ask' }));
   await userEvent.type(screen.getByLabelText('Ask about your spending'), 'Total?', { submitEditing: true });
 }
 

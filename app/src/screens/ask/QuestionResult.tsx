@@ -11,6 +11,7 @@ import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListSkeleton, Skeleton } from '../../components/ui/Skeleton';
 import { answerQuery } from '../../domain/questions/answerQuery';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectCategories } from '../../store/categories/categoriesSlice';
 import { selectLedger } from '../../store/ledger/ledgerReducer';
@@ -46,10 +47,11 @@ function AnswerSkeleton() {
 function FailedQuestion({ failure, question, onAsk }: QuestionProps & { failure: QuestionFailure }) {
   const { t } = useTranslation();
   const text = { title: t(`ask.failures.${failure}.title`), message: t(`ask.failures.${failure}.message`) };
+  useAnnouncement(text.title);
   if (failure === 'notUnderstood') {
     return (
       <>
-        <Card aria-live="polite">
+        <Card>
           <EmptyState icon="help" tone="neutral" {...text} />
         </Card>
         <ExampleList onSelect={onAsk} />
@@ -57,7 +59,7 @@ function FailedQuestion({ failure, question, onAsk }: QuestionProps & { failure:
     );
   }
   return (
-    <Card aria-live="polite">
+    <Card>
       <EmptyState
         icon={FAILURE_ICONS[failure]}
         tone="warning"

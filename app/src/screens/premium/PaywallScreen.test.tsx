@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createTestServices } from '../../../../test/support/createTestStore';
-import { renderApp } from '../../../../test/support/renderApp';
+import { renderApp, TAB_ROLE } from '../../../../test/support/renderApp';
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
@@ -10,7 +10,7 @@ async function openPaywall(switches = {}) {
   const services = createTestServices();
   Object.assign(services.billing, switches);
   await renderApp({}, services);
-  await userEvent.press(screen.getByRole('tab', { name: 'Ask' }));
+  await userEvent.press(screen.getByRole(TAB_ROLE, { name: 'Ask' }));
   return services.billing;
 }
 

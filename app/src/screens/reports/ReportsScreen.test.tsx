@@ -1,13 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createSampleState } from '../../../../dev/sampleData/createSampleState';
-import { renderApp } from '../../../../test/support/renderApp';
+import { renderApp, TAB_ROLE } from '../../../../test/support/renderApp';
 
 test('shows twelve months with the budget line', async () => {
   await renderApp(createSampleState());
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Reports' }));
-  await userEvent.press(await screen.findByRole('tab', { name: 'Month' }));
+  await userEvent.press(screen.getByRole(TAB_ROLE, { name: 'Reports' }));
+  await userEvent.press(await screen.findByRole(TAB_ROLE, { name: 'Month' }));
 
   expect(screen.getAllByRole('button', { name: /^\w+ \d{4}, €/ })).toHaveLength(12);
   expect(screen.getByText('Budget €1,500')).toBeOnTheScreen();

@@ -40,6 +40,9 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
     void dispatch(refreshQuota());
   }, [dispatch]);
 
+  // The camera is unmounted while another screen covers this one, and has to start again afterwards.
+  useEffect(() => navigation.addListener('blur', () => setCameraState('starting')), [navigation]);
+
   const hasCamera = access === 'granted' && cameraState !== 'failed';
   const inspectedScan = scans.find(({ id, state }) => id === inspectedScanId && state !== 'done');
 
@@ -62,7 +65,6 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
       <StackHeader title={t('scan.title')} hasCloseButton trailing={hasCamera && torchButton} />
       <View className="flex-1 gap-3">
         <Viewfinder>
-          {/* The camera is released while another screen covers this one. */}
           {hasCamera && isFocused && (
             <CameraView
               ref={cameraRef}

@@ -36,7 +36,11 @@ export function TransactionFormScreen({ route }: ScreenProps<'TransactionForm'>)
       title={t(transaction ? 'transactions.form.editTitle' : `transactions.form.titles.${kind}`)}
     >
       <View className={`gap-3 ${isAmountHidden ? 'hidden' : 'flex'}`}>
-        <AmountInput form={form} isAutoFocused={!transaction} onFocusChange={setIsAmountFocused} />
+        <AmountInput
+          form={form}
+          isAutoFocused={!transaction && isAmountFocused}
+          onFocusChange={setIsAmountFocused}
+        />
         <KindAndCurrencyChips form={form} />
       </View>
     </StackHeader>

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildLedger, buildTransaction } from '../../../../test/support/buildTransaction';
-import { renderApp } from '../../../../test/support/renderApp';
+import { renderApp, TAB_ROLE } from '../../../../test/support/renderApp';
 
 async function openManualEntry() {
   await renderApp();
@@ -26,7 +26,7 @@ test('refuses more decimals than the currency has', async () => {
 
 test('offers a typed rate in the details of a transaction whose rate is pending', async () => {
   await renderApp({ ledger: buildLedger([buildTransaction({ currency: 'USD' })]) });
-  fireEvent.press(screen.getByRole('tab', { name: 'Transactions' }));
+  fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Transactions' }));
   fireEvent.press(await screen.findByRole('button', { name: /Corner Shop/ }));
   fireEvent.press(await screen.findByRole('button', { name: /^Rate pending/ }));
   fireEvent.changeText(screen.getByLabelText('1 USD in EUR'), '0.9');

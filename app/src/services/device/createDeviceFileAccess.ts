@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileAccess } from '../FileAccess';
 import { PHOTO_DIRECTORY_NAME } from './createDevicePhotoStore';
@@ -22,20 +23,26 @@ function deleteCacheDirectory(name: string): void {
 }
 
 export function createDeviceFileAccess(): FileAccess {
+  let pickedCopy: File | undefined;
+
+  function deletePickedCopy(): void {
+    if (pickedCopy?.exists) pickedCopy.delete();
+  }
+
   return {
     async pickFile() {
+      deletePickedCopy();
       // No MIME filter: banks and file providers label CSV files with many different types.
-      const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+      // iOS always hands over a copy. Android would hand over the user's original, which must not be deleted.
+      const asset = (await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'ios' })).assets?.[0];
       if (!asset) return null;
-      const cachedCopy = new File(asset.uri);
+      const file = new File(asset.uri);
+      pickedCopy = file;
       return {
         name: asset.name,
-        byteCount: cachedCopy.size,
-        async readBytes() {
-          const bytes = await cachedCopy.bytes();
-          cachedCopy.delete();
-          return bytes;
-        },
+        byteCount: file.size,
+        readBytes: () => file.bytes().finally(deletePickedCopy),
+        readText: () => file.text().finally(deletePickedCopy),
       };
     },
     async shareFile({ name, mimeType, text }) {
@@ -47,6 +54,7 @@ export function createDeviceFileAccess(): FileAccess {
       await shareAsync(file.uri, { mimeType });
     },
     async clearCache() {
+      deletePickedCopy();
       CACHE_DIRECTORY_NAMES.forEach(deleteCacheDirectory);
     },
   };

@@ -13,7 +13,7 @@ import { deleteAllData } from '../settings/deleteAllData';
 const toFile = (text) => ({
   name: 'backup.json',
   byteCount: text.length,
-  readBytes: async () => new TextEncoder().encode(text),
+  readText: async () => text,
 });
 
 async function backUpDeleteAndRestore(state) {
@@ -90,10 +90,10 @@ test.each([
 });
 
 test('refuses an oversized file without reading it', async () => {
-  const readBytes = vi.fn();
+  const readText = vi.fn();
 
-  await expect(readBackup({ name: 'video.mov', byteCount: 2 ** 30, readBytes })).rejects.toMatchObject({
+  await expect(readBackup({ name: 'video.mov', byteCount: 2 ** 30, readText })).rejects.toMatchObject({
     code: 'tooLarge',
   });
-  expect(readBytes).not.toHaveBeenCalled();
+  expect(readText).not.toHaveBeenCalled();
 });

@@ -19,7 +19,7 @@ export async function readBackup(file: PickedFile): Promise<Backup> {
   if (file.byteCount > MAX_BACKUP_MEGABYTES * 1024 * 1024) {
     throw new BackupError('tooLarge', `byteCount ${file.byteCount} is above ${MAX_BACKUP_MEGABYTES} MB`);
   }
-  return parseBackup(new TextDecoder().decode(await file.readBytes()));
+  return parseBackup(await file.readText());
 }
 
 /** Replaces all data with `backup`. The installation keeps its id, Premium and its scans. */

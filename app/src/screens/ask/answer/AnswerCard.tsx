@@ -7,13 +7,16 @@ import { Card, Divider } from '../../../components/ui/Card';
 import { IconTile } from '../../../components/ui/IconTile';
 import { Text } from '../../../components/ui/Text';
 import type { Answer } from '../../../domain/questions/answerQuery';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 export function AnswerCard({ question, answer }: { question: string; answer: Answer }) {
   const { t } = useTranslation();
-  const { formatFigure, getSentence } = useAnswerText(answer);
+  const { formatFigure, getCategoryNote, getSentence } = useAnswerText(answer);
+  const categoryNote = getCategoryNote();
+  useAnnouncement(getSentence());
   return (
     <Card className="gap-3">
-      <View accessible aria-live="polite" className="gap-1">
+      <View accessible className="gap-1">
         <Text variant="label" color="textSecondary">
           {question}
         </Text>
@@ -30,6 +33,7 @@ export function AnswerCard({ question, answer }: { question: string; answer: Ans
           </View>
         )}
         <Text>{getSentence()}</Text>
+        {categoryNote && <Text weight="semibold">{categoryNote}</Text>}
       </View>
       <Divider />
       <Interpretation answer={answer} />

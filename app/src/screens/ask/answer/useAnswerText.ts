@@ -37,5 +37,15 @@ export function useAnswerText({ query, scope, matches, groups, figure, isIncome 
     return t(`ask.sentences.${aggregate}`, { ...values, name, date: formatDate(date, 'long') });
   }
 
-  return { formatFigure, getGroupName, getSentence };
+  /** A question about petrol is answered with all of Transport, which the figure alone would not show. */
+  function getCategoryNote(): string | undefined {
+    const { categoryIds, itemTerms, merchantTerms } = scope;
+    const isNarrowed = itemTerms.length > 0 || merchantTerms.length > 0;
+    if (categoryIds.length === 0 || isNarrowed || matches.length === 0) return undefined;
+    return t('ask.sentences.wholeCategory', {
+      categories: categoryIds.map((id) => getCategory(id).label).join(', '),
+    });
+  }
+
+  return { formatFigure, getCategoryNote, getGroupName, getSentence };
 }

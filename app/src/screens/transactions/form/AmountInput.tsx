@@ -5,6 +5,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { TransactionForm } from './useTransactionForm';
 import { Text } from '../../../components/ui/Text';
 import { TextInput } from '../../../components/ui/TextInput';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormat } from '../../../hooks/useFormat';
 
 const MAX_LENGTH = 16;
@@ -29,6 +30,7 @@ export function AmountInput({ form, isAutoFocused, onFocusChange }: AmountInputP
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control: form.control, name: 'amount' });
+  useAnnouncement(fieldState.error?.message);
   const { currency } = form.values;
   const symbol = getCurrencySymbol(currency);
   const isSymbolFirst = formatMoney(0, currency).startsWith(symbol);
