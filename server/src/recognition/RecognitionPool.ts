@@ -7,9 +7,12 @@ import type { ReceiptRecognizer } from './ReceiptRecognizer';
 import { ScanQueue } from './ScanQueue';
 import type { RecognitionResult, WorkerMethods } from './workerProtocol';
 
+const CLOSE_TIMEOUT_MS = 2000;
+
 export interface RecognitionPoolOptions {
   /** The TypeScript entry of a child process, which registers WorkerMethods. */
   workerPath: string;
+  workerArguments: string[];
   processCount: number;
   maxQueueLength: number;
   /** Counts from the call to `recognize`, so it includes the time in the queue. */
@@ -24,7 +27,13 @@ export class RecognitionPool implements ReceiptRecognizer {
   private hasReadyProcess = false;
   private isClosed = false;
 
-  constructor({ workerPath, processCount, maxQueueLength, timeoutMs }: RecognitionPoolOptions) {
+  constructor({
+    workerPath,
+    workerArguments,
+    processCount,
+    maxQueueLength,
+    timeoutMs,
+  }: RecognitionPoolOptions) {
     this.timeoutMs = timeoutMs;
     // A scan that starts has at least half of the timeout left. One that waits longer is refused, and the app retries it.
     this.queue = new ScanQueue({ concurrency: processCount, maxQueueLength, maxWaitMs: timeoutMs / 2 });
@@ -32,6 +41,7 @@ export class RecognitionPool implements ReceiptRecognizer {
       workerType: 'process',
       minWorkers: processCount,
       maxWorkers: processCount,
+      forkArgs: workerArguments,
       forkOpts: { execArgv: ['--require', require.resolve('tsx/cjs')], serialization: 'advanced' },
     });
     void this.checkReadiness();
@@ -60,7 +70,10 @@ export class RecognitionPool implements ReceiptRecognizer {
   async close(): Promise<void> {
     this.isClosed = true;
     this.queue.rejectWaitingScans();
-    await this.processes.terminate(true);
+    // workerpool would wait forever for a process that exited while idle. A live one is killed within the timeout.
+    await this.processes.terminate(true, CLOSE_TIMEOUT_MS).catch((error) => {
+      if (!(error instanceof workerpool.Promise.TimeoutError)) throw error;
+    });
   }
 
   /** `retryCount` counts the processes that had exited while idle, which workerpool notices only on their next task. */

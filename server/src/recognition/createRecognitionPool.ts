@@ -1,4 +1,5 @@
 import { RECOGNITION_TIMEOUT_MS } from '@tallyroll/common/api/scan';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 import { RecognitionPool, type RecognitionPoolOptions } from './RecognitionPool';
@@ -14,6 +15,13 @@ export function createRecognitionPool({
   maxQueueLength = QUEUED_SCANS_PER_PROCESS * processCount,
   timeoutMs = RECOGNITION_TIMEOUT_MS,
 }: Options): RecognitionPool {
-  const workerPath = join(__dirname, 'recognitionWorker.ts');
-  return new RecognitionPool({ workerPath, processCount, maxQueueLength, timeoutMs });
+  // A second thread shortens a scan but costs more CPU time, so it needs a core to spare.
+  const threadCount = availableParallelism() >= 2 * processCount ? 2 : 1;
+  return new RecognitionPool({
+    workerPath: join(__dirname, 'recognitionWorker.ts'),
+    workerArguments: [String(threadCount)],
+    processCount,
+    maxQueueLength,
+    timeoutMs,
+  });
 }

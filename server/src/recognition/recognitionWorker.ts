@@ -1,4 +1,5 @@
-// The entry of a recognition process. The parser runs here too, so the timeout covers it and it cannot block the server.
+// The entry of a recognition process, whose argument is its thread count.
+// The parser runs here too, so that the timeout covers it and it cannot block the server.
 import { ApiError } from '@tallyroll/common/api/errors';
 import { format } from 'date-fns/format';
 import workerpool from 'workerpool';
@@ -10,7 +11,7 @@ import type { WorkerMethods } from './workerProtocol';
 
 async function startWorker(): Promise<void> {
   const merchantIndex = loadMerchantIndex();
-  const engine = await createOcrEngine();
+  const engine = await createOcrEngine({ threadCount: Number(process.argv[2]) });
   const methods: WorkerMethods = {
     checkReadiness() {},
     async recognizeReceipt(image) {
@@ -31,4 +32,6 @@ async function startWorker(): Promise<void> {
   workerpool.worker(methods);
 }
 
+// Ctrl+C reaches the whole process group. The parent finishes its scans and then ends this process.
+process.on('SIGINT', () => {});
 void startWorker();

@@ -1,15 +1,14 @@
 import type { TextBox } from './geometry';
 import { computeWeightedMedian } from './statistics';
 import { measureTextHeight } from './textDirection';
-import { T } from './tuning';
 
 /** The vertical shifts to try, in text heights. */
 const SHIFTS = Array.from({ length: 31 }, (_, index) => (index - 15) / 10);
 /** The distance between the rows of densely printed text, in text heights. */
-const ROW_PITCH = T('RP', 0.85);
-const UNPAIRED_COST = T('UC', 0.15);
-const SHIFT_COST = T('SHC', 0.4);
-const SHIFT_CHANGE_COST = T('SCC', 10);
+const ROW_PITCH = 0.85;
+const UNPAIRED_COST = 0.15;
+const SHIFT_COST = 0.4;
+const SHIFT_CHANGE_COST = 10;
 
 interface ShiftPath {
   cost: number;
@@ -32,7 +31,7 @@ function findColumnBoundary(boxes: TextBox[]): number {
     ({ width }) => width,
   );
   const rightBoxes = boxes.filter((box) => getLeft(box) > middle);
-  return middle + T('CB', 0.3) * (computeWeightedMedian(rightBoxes, getLeft, () => 1) - middle);
+  return middle + 0.3 * (computeWeightedMedian(rightBoxes, getLeft, () => 1) - middle);
 }
 
 /**
@@ -41,7 +40,6 @@ function findColumnBoundary(boxes: TextBox[]): number {
  * change slowly down the page and give the most boxes a partner.
  */
 export function alignRightColumn<Box extends TextBox>(boxes: Box[]): Box[] {
-  if (process.env.NOV) return boxes;
   const textHeight = measureTextHeight(boxes);
   const boundary = findColumnBoundary(boxes);
   const leftBoxes = boxes.filter((box) => getLeft(box) <= boundary);
@@ -56,7 +54,9 @@ export function alignRightColumn<Box extends TextBox>(boxes: Box[]): Box[] {
     const distance = Math.min(ROW_PITCH, ...neighbors.map(getDistance));
     // A box fits on a row or in a blank row of its own, and worst halfway between two rows.
     const misalignment = isBlocked ? 1 : Math.sin((Math.PI * distance) / ROW_PITCH) ** 2;
-    return misalignment + UNPAIRED_COST * (distance / ROW_PITCH) + SHIFT_COST * shift ** 2;
+    // A lone character's position is imprecise, so it follows its neighbours.
+    const weight = Math.min(1, box.width / (1.5 * textHeight)) ** 3;
+    return weight * (misalignment + UNPAIRED_COST * (distance / ROW_PITCH) + SHIFT_COST * shift ** 2);
   }
 
   const findCheapest = (paths: ShiftPath[]) =>

@@ -1,12 +1,13 @@
+import { LANGUAGES } from '@tallyroll/common/languages';
+
 import type { TextRow } from '../textRow';
 import { decodeImage } from './decodeImage';
 import { groupRows } from './groupRows';
 import { locateText } from './locateText';
-import { loadPaddleModels } from './paddleModels';
+import { loadPaddleModels, type PaddleModels } from './paddleModels';
 import { createPaddleReader } from './paddleReader';
 import { readBoxes } from './readBoxes';
-import { createTesseractReader } from './tesseractReader';
-import { T } from './tuning';
+import { createTesseractReader, type TesseractReader } from './tesseractReader';
 
 export interface OcrEngine {
   /** Returns the rows of text in an encoded image, top to bottom. Rejects with an ApiError if it cannot be decoded. */
@@ -14,9 +15,24 @@ export interface OcrEngine {
   close(): Promise<void>;
 }
 
-export async function createOcrEngine(): Promise<OcrEngine> {
-  const [models, tesseract] = await Promise.all([loadPaddleModels(T('TH', 1)), createTesseractReader()]);
+/** Runs each model once, so that the first scan does not pay for compilation and allocation. */
+async function warmUp(models: PaddleModels, tesseract: TesseractReader): Promise<void> {
+  const image = {
+    pixels: new Uint8Array(256 * 64).map((_, index) => (index % 16 < 4 ? 1 : 255)),
+    width: 256,
+    height: 64,
+  };
+  const box = { x: 128, y: 32, width: 256, height: 32, angle: 0, curvature: 0 };
+  await models.detectText(image);
+  const line = await createPaddleReader(models)(image, box);
+  await Promise.all(LANGUAGES.map((language) => tesseract.readBox(image, line, language)));
+}
+
+/** `threadCount` is the number of threads that PP-OCR uses. Tesseract has threads of its own. */
+export async function createOcrEngine({ threadCount }: { threadCount: number }): Promise<OcrEngine> {
+  const [models, tesseract] = await Promise.all([loadPaddleModels(threadCount), createTesseractReader()]);
   const readers = { paddle: createPaddleReader(models), tesseract };
+  await warmUp(models, tesseract);
   return {
     async readRows(bytes) {
       const image = await decodeImage(bytes);

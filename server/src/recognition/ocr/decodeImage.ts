@@ -6,7 +6,14 @@ import type { GrayImage } from './grayImage';
 
 const MAX_DECODED_PIXELS = 6_000_000;
 const MIN_SIDE_LENGTH = 32;
+/** About three metres of till roll. It bounds the detector's input, which is padded to 32 pixels. */
+const MAX_ASPECT_RATIO = 40;
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
+
+// No photo may outlive its scan or reach the disk. libvips caches operations with their input, and decodes an
+// interlaced image of over 100 MB into a temporary file.
+sharp.cache(false);
+process.env.VIPS_DISC_THRESHOLD = '1g';
 
 function throwUnsupportedImage(): never {
   throw new ApiError('unsupportedImage', 'The file is not a complete JPEG, PNG or WebP image.');
@@ -26,8 +33,11 @@ export async function validateImageHeader(bytes: Uint8Array): Promise<{ width: n
       `The image has ${width}×${height} pixels; the limit is ${MAX_IMAGE_PIXELS}.`,
     );
   }
-  if (Math.min(width, height) < MIN_SIDE_LENGTH) {
-    throw new ApiError('noReceiptFound', `The image has ${width}×${height} pixels, too few for a receipt.`);
+  if (Math.min(width, height) < Math.max(MIN_SIDE_LENGTH, Math.max(width, height) / MAX_ASPECT_RATIO)) {
+    throw new ApiError(
+      'noReceiptFound',
+      `The image has ${width}×${height} pixels, too narrow for a receipt.`,
+    );
   }
   return { width, height };
 }

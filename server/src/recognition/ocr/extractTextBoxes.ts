@@ -7,7 +7,6 @@ import {
   type TextBox,
 } from './geometry';
 import { computeMean, computeSum } from './statistics';
-import { T } from './tuning';
 
 /** The detector's output: for each pixel, the probability that it lies on the core of a text line. */
 export interface ProbabilityMap {
@@ -16,16 +15,16 @@ export interface ProbabilityMap {
   height: number;
 }
 
-const PIXEL_THRESHOLD = T('PT', 0.3);
-const MIN_BOX_SCORE = T('BS', 0.5);
+const PIXEL_THRESHOLD = 0.3;
+const MIN_BOX_SCORE = 0.5;
 const MIN_PIXEL_COUNT = 8;
 /** The detector marks a shrunken core. It grows back by this ratio of its area to its perimeter. */
-const UNCLIP_RATIO = T('UN', 1.9);
+const UNCLIP_RATIO = 1.9;
 /** Below this ratio of length to thickness, a core's principal axis is not its text direction. */
 const MIN_DIRECTED_ELONGATION = 3;
 const MIN_CURVED_ELONGATION = 16;
-/** Limits for joining two boxes, relative to the smaller height. */
-const MAX_WORD_GAP = T('WG', 0.8);
+/** Limits for joining two boxes, relative to their height. */
+const MAX_WORD_GAP = 0.8;
 const MAX_WORD_OFFSET = 0.25;
 const MAX_WORD_HEIGHT_RATIO = 1.4;
 
@@ -88,7 +87,7 @@ function fitTextBox(points: Point[]): TextBox {
   return {
     x: centroid.x + center.x,
     y: centroid.y + center.y,
-    width: length + 2 * margin * T('MX', 1),
+    width: length + 2 * margin,
     height: thickness + 2 * margin,
     angle,
     curvature,
@@ -99,11 +98,14 @@ function fitTextBox(points: Point[]): TextBox {
 function isContinuation(previous: TextBox, next: TextBox): boolean {
   const end = getCenterLinePoint(previous, previous.width / 2);
   const start = getCenterLinePoint(next, -next.width / 2);
-  const height = Math.min(previous.height, next.height);
+  // A single character's height says little about its font.
+  const hasOneCharacter = [previous, next].some(({ width, height }) => width < 1.2 * height);
+  const [lower, higher] = [Math.min(previous.height, next.height), Math.max(previous.height, next.height)];
+  const height = hasOneCharacter ? higher : lower;
   return (
     Math.abs(start.x - end.x) < MAX_WORD_GAP * height &&
     Math.abs(start.y - end.y) < MAX_WORD_OFFSET * height &&
-    Math.max(previous.height, next.height) < MAX_WORD_HEIGHT_RATIO * height
+    higher < MAX_WORD_HEIGHT_RATIO * height
   );
 }
 

@@ -1,7 +1,6 @@
 import { getCenterLinePoint, type Point, type TextBox } from './geometry';
 import { computeMean, computeSum } from './statistics';
 import { hasDirection, measureTextHeight } from './textDirection';
-import { T } from './tuning';
 
 interface SlopeSample extends Point {
   slope: number;
@@ -10,10 +9,12 @@ interface SlopeSample extends Point {
 
 /** These four lengths are in text heights. */
 const SAMPLE_SPACING = 3;
-const VERTICAL_RADIUS = T('VR', 3);
-const HORIZONTAL_RADIUS = T('HR', 8);
+const VERTICAL_RADIUS = 3;
+const HORIZONTAL_RADIUS = 8;
 /** Samples that spread less than this horizontally say little about how the slope changes. */
-const MIN_SAMPLE_SPREAD = T('RS', 1);
+const MIN_SAMPLE_SPREAD = 1;
+/** A longer box has a more exact slope, up to this aspect ratio. */
+const MAX_SAMPLE_WEIGHT = 8;
 const PROJECTION_STEP_COUNT = 4;
 
 function sampleSlopes(box: TextBox): SlopeSample[] {
@@ -22,7 +23,7 @@ function sampleSlopes(box: TextBox): SlopeSample[] {
   return Array.from({ length: sampleCount }, (_, index) => {
     const x = ((index + 0.5) / sampleCount - 0.5) * box.width;
     const slope = Math.tan(box.angle) + 2 * box.curvature * x;
-    return { ...getCenterLinePoint(box, x), slope, weight: Math.min(aspectRatio, T('WC', 8)) ** T('WP', 1) };
+    return { ...getCenterLinePoint(box, x), slope, weight: Math.min(aspectRatio, MAX_SAMPLE_WEIGHT) };
   });
 }
 

@@ -13,7 +13,10 @@ export interface SampleLine {
   stepY: number;
 }
 
-/** Returns the bilinear interpolation at (`x`, `y`), where a pixel's centre is at +0.5. Edges repeat. */
+/** The value of a resampled pixel outside the source. Repeating the edge would smear text that touches it. */
+const OUTSIDE = 0;
+
+/** Returns the bilinear interpolation at (`x`, `y`), where a pixel's centre is at +0.5.   */
 function interpolatePixel({ pixels, width, height }: GrayImage, x: number, y: number): number {
   const clampedX = Math.max(0, Math.min(x - 0.5, width - 1.001));
   const clampedY = Math.max(0, Math.min(y - 0.5, height - 1.001));
@@ -47,13 +50,15 @@ export function resampleImage(
     for (let rowIndex = 0; rowIndex < height; rowIndex++) {
       const sampleX = x + stepX * (rowIndex + 0.5);
       const sampleY = y + stepY * (rowIndex + 0.5);
-      pixels[rowIndex * width + columnIndex] = isShrinking
+      if (sampleX < 0 || sampleY < 0 || sampleX > source.width || sampleY > source.height) continue;
+      const brightness = isShrinking
         ? (interpolatePixel(source, sampleX + offsetX, sampleY + offsetY) +
             interpolatePixel(source, sampleX - offsetX, sampleY - offsetY) +
             interpolatePixel(source, sampleX + offsetY, sampleY - offsetX) +
             interpolatePixel(source, sampleX - offsetY, sampleY + offsetX)) /
           4
         : interpolatePixel(source, sampleX, sampleY);
+      pixels[rowIndex * width + columnIndex] = Math.max(brightness, OUTSIDE + 1);
     }
   }
   return { pixels, width, height };
@@ -68,13 +73,17 @@ function findBrightness(histogram: Uint32Array, pixelCount: number, fraction: nu
 /** Limits the gain, so that blank paper does not turn into noise. */
 const MIN_CONTRAST = 40;
 
-/** Stretches the brightness so that ink is black and paper is white. */
-export function normalizeContrast(image: GrayImage): GrayImage {
+/** Stretches the brightness so that ink is black, and paper and the area outside the source are white.
+ * The brightness at `paperQuantile` counts as paper. */
+export function normalizeContrast(image: GrayImage, paperQuantile: number): GrayImage {
   const histogram = new Uint32Array(256);
   for (let index = 0; index < image.pixels.length; index++) histogram[image.pixels[index]!]!++;
-  const white = findBrightness(histogram, image.pixels.length, 0.9);
-  const black = Math.min(findBrightness(histogram, image.pixels.length, 0.01), white - MIN_CONTRAST);
+  const insideCount = image.pixels.length - histogram[OUTSIDE]!;
+  histogram[OUTSIDE] = 0;
+  const white = findBrightness(histogram, insideCount, paperQuantile);
+  const black = Math.min(findBrightness(histogram, insideCount, 0.01), white - MIN_CONTRAST);
   const levels = Uint8ClampedArray.from(histogram, (_, level) => ((level - black) * 255) / (white - black));
+  levels[OUTSIDE] = 255;
   const pixels = new Uint8Array(image.pixels.length);
   for (let index = 0; index < pixels.length; index++) pixels[index] = levels[image.pixels[index]!]!;
   return { ...image, pixels };

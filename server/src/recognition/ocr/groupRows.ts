@@ -1,6 +1,13 @@
 import type { TextRow, TextSegment } from '../textRow';
 import { rotatePoint, type TextBox } from './geometry';
-import { COLUMN_GAP, findMatches, getText, type Reading, type RecognizedBox } from './reading';
+import {
+  COLUMN_GAP,
+  computeMeanConfidence,
+  findMatches,
+  getText,
+  type Reading,
+  type RecognizedBox,
+} from './reading';
 import { computeMean } from './statistics';
 import { alignRightColumn } from './alignRightColumn';
 import { flattenBoxes } from './flattenBoxes';
@@ -12,38 +19,86 @@ interface PageBox extends TextBox {
 
 /** Boxes share a row if their centres differ by less than this share of their height. */
 const MAX_ROW_OFFSET = 0.45;
+const MAX_MARK_OFFSET = 0.6;
+/** About half a character, in text heights. */
+const OVERLAP_MARGIN = 0.15;
+/** Below this, a box holds a barcode, a picture or a stain. */
+const MIN_BOX_CONFIDENCE = 0.45;
 /** Matches the text between column gaps, without its outer spaces. */
 const SEGMENT_PATTERN = new RegExp(`\\S([^${COLUMN_GAP}]*\\S)?`, 'g');
 
 function isStacked(first: TextBox, second: TextBox): boolean {
   const overlap = (first.width + second.width) / 2 - Math.abs(first.x - second.x);
-  return overlap > Math.min(first.height, second.height);
+  // Boxes that follow each other overlap by their margins.
+  return (
+    overlap > 2 * Math.min(first.height, second.height) || overlap > 0.9 * Math.min(first.width, second.width)
+  );
 }
 
-function getCenterY(row: TextBox[]): number {
-  return computeMean(row.map(({ y }) => y));
+/** A mark, such as a tax letter or a count, has too imprecise a position to define a row. */
+function isMark({ reading }: PageBox): boolean {
+  return reading.length <= 2;
 }
 
-function belongsToRow(box: TextBox, row: TextBox[]): boolean {
-  const maxOffset = MAX_ROW_OFFSET * computeMean([box, ...row].map(({ height }) => height));
+function getCenterY(row: PageBox[]): number {
+  const words = row.filter((box) => !isMark(box));
+  return computeMean((words.length > 0 ? words : row).map(({ y }) => y));
+}
+
+function belongsToRow(box: PageBox, row: PageBox[]): boolean {
+  const maxOffset =
+    (isMark(box) ? MAX_MARK_OFFSET : MAX_ROW_OFFSET) * computeMean([box, ...row].map(({ height }) => height));
   return Math.abs(getCenterY(row) - box.y) < maxOffset && !row.some((other) => isStacked(box, other));
 }
 
-function toSegments({ reading, x, width }: PageBox, originX: number): TextSegment[] {
-  const parts = findMatches(reading, SEGMENT_PATTERN);
-  const toPageX = (position: number) => x + (position - 0.5) * width - originX;
+/** Adds each box to the nearest row that can take it, or else to a new row. */
+function formRows(boxes: PageBox[]): PageBox[][] {
+  const rows: PageBox[][] = [];
+  for (const box of boxes.toSorted(
+    (left, right) => Number(isMark(left)) - Number(isMark(right)) || left.y - right.y,
+  )) {
+    const getDistance = (row: PageBox[]) => Math.abs(getCenterY(row) - box.y);
+    const [nearestRow] = rows
+      .filter((row) => belongsToRow(box, row))
+      .sort((left, right) => getDistance(left) - getDistance(right));
+    if (nearestRow) nearestRow.push(box);
+    else rows.push([box]);
+  }
+  return rows.sort((upper, lower) => getCenterY(upper) - getCenterY(lower));
+}
+
+function getPageX({ x, width }: TextBox, position: number): number {
+  return x + (position - 0.5) * width;
+}
+
+/** Where two boxes of `row` overlap, both read the characters there. The longer box keeps them. */
+function removeOverlap(box: PageBox, row: PageBox[]): PageBox {
+  const margin = OVERLAP_MARGIN * box.height;
+  const longerBoxes = row.filter(({ width }) => width > box.width);
+  const isReadTwice = (x: number) =>
+    longerBoxes.some(
+      (other) =>
+        x > getPageX(other, other.reading[0]!.position) - margin &&
+        x < getPageX(other, other.reading.at(-1)!.position) + margin,
+    );
+  return { ...box, reading: box.reading.filter(({ position }) => !isReadTwice(getPageX(box, position))) };
+}
+
+function toSegments(box: PageBox, originX: number): TextSegment[] {
+  const parts = findMatches(box.reading, SEGMENT_PATTERN);
+
   return parts.map((part, index) => ({
     text: getText(part),
     characterConfidences: part.map(({ confidence }) => Math.min(confidence, 1)),
-    left: toPageX(index === 0 ? 0 : part[0]!.position),
-    right: toPageX(index === parts.length - 1 ? 1 : part.at(-1)!.position),
+    left: getPageX(box, index === 0 ? 0 : part[0]!.position) - originX,
+    right: getPageX(box, index === parts.length - 1 ? 1 : part.at(-1)!.position) - originX,
   }));
 }
 
 /** Groups boxes into printed rows. `pageAngle` is the reading direction in the image. */
 export function groupRows(recognizedBoxes: RecognizedBox[], pageAngle: number): TextRow[] {
   const boxes = recognizedBoxes
-    .filter(({ reading }) => getText(reading).trim() !== '')
+    .filter(({ reading }) => computeMeanConfidence(reading) >= MIN_BOX_CONFIDENCE)
     .map(({ box, reading }) => ({
       ...box,
       ...rotatePoint(box, -pageAngle),
@@ -51,19 +106,14 @@ export function groupRows(recognizedBoxes: RecognizedBox[], pageAngle: number): 
       reading,
     }));
   if (boxes.length === 0) return [];
-  const flattenedBoxes = alignRightColumn(flattenBoxes(boxes));
-
-  const rows: PageBox[][] = [];
-  for (const box of flattenedBoxes.sort((upper, lower) => upper.y - lower.y)) {
-    const lastRow = rows.at(-1);
-    if (lastRow && belongsToRow(box, lastRow)) lastRow.push(box);
-    else rows.push([box]);
-  }
+  const rows = formRows(alignRightColumn(flattenBoxes(boxes)));
 
   const originX = Math.min(...boxes.map(({ x, width }) => x - width / 2));
-  const originY = flattenedBoxes[0]!.y - flattenedBoxes[0]!.height / 2;
+  const originY = Math.min(...rows.flat().map(({ y, height }) => y - height / 2));
   return rows.map((row) => ({
-    segments: row.sort((left, right) => left.x - right.x).flatMap((box) => toSegments(box, originX)),
+    segments: row
+      .sort((left, right) => left.x - right.x)
+      .flatMap((box) => toSegments(removeOverlap(box, row), originX)),
     centerY: getCenterY(row) - originY,
     height: computeMean(row.map(({ height }) => height)),
   }));

@@ -1,32 +1,12 @@
 import type { DecodedCharacter } from './decodeCharacters';
+import { findBlankColumns } from './findBlankColumns';
 import type { GrayImage } from './grayImage';
 import { COLUMN_GAP, measurePitch, UNREAD_INK, type Reading } from './reading';
 
-/** The share of a line's height, at its top and at its bottom, in which neighbouring lines can intrude. */
-const MARGIN_FRACTION = 0.2;
-/** A column is blank if its contrast is below this share of the contrast of a typical stroke. */
-const MAX_BLANK_CONTRAST = 0.4;
 /** These three lengths are in character pitches. */
 const MIN_COLUMN_GAP_WIDTH = 2.1;
 const MIN_UNREAD_INK_WIDTH = 0.4;
 const GLYPH_RADIUS = 0.7;
-
-/** Returns for each column of `line` whether it has no ink. Each is compared with its own paper, for shadows. */
-function findBlankColumns({ pixels, width, height }: GrayImage): boolean[] {
-  const margin = Math.round(height * MARGIN_FRACTION);
-  const contrasts = Array.from({ length: width }, (_, columnIndex) => {
-    let paper = 0;
-    let ink = 255;
-    for (let rowIndex = 0; rowIndex < height; rowIndex++) {
-      const pixel = pixels[rowIndex * width + columnIndex]!;
-      paper = Math.max(paper, pixel);
-      if (rowIndex >= margin && rowIndex < height - margin) ink = Math.min(ink, pixel);
-    }
-    return paper - ink;
-  });
-  const strokeContrast = contrasts.toSorted((left, right) => left - right)[Math.floor(width * 0.8)]!;
-  return contrasts.map((contrast) => contrast < MAX_BLANK_CONTRAST * strokeContrast);
-}
 
 function measureLongestRun(flags: boolean[]): number {
   let runLength = 0;
@@ -78,5 +58,13 @@ export function insertSpaces(characters: DecodedCharacter[], line: GrayImage): R
     const isSpaceFirst = countBlanks(previous.position, middle) >= countBlanks(middle, character.position);
     return isSpaceFirst ? [...space, ...unreadInk, character] : [...unreadInk, ...space, character];
   });
-  return [...reading, ...findUnreadInk(characters.at(-1)!.position + reach, 1)];
+  const lastPosition = characters.at(-1)!.position;
+  const trailingInk = findUnreadInk(lastPosition + reach, 1);
+  const hasTrailingSpace =
+    trailingInk.length > 0 && measureWidth(sliceColumns(lastPosition, lastPosition + 2 * pitch)) >= 1;
+  return [
+    ...reading,
+    ...(hasTrailingSpace ? [{ text: ' ', confidence: 1, position: lastPosition + pitch }] : []),
+    ...trailingInk,
+  ];
 }

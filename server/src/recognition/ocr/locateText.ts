@@ -15,7 +15,6 @@ import type { GrayImage } from './grayImage';
 import { CLASSIFIER_WIDTH, LINE_HEIGHT, type PaddleModels } from './paddleModels';
 import { clampValue, computeMean, computeSum } from './statistics';
 import { hasDirection, isLongBox, measurePageAngle, measureTextHeight } from './textDirection';
-import { T } from './tuning';
 
 export interface TextLayout {
   /** In image coordinates, each with its reading direction as its angle. */
@@ -25,18 +24,22 @@ export interface TextLayout {
 }
 
 const DETECTOR_STRIDE = 32;
-const COARSE_PIXEL_COUNT = T('CP', 300_000);
-const MAX_FINE_PIXEL_COUNT = T('FP', 1_500_000);
+/** Paper can be a few percent of a photo of a dark table. */
+const PHOTO_PAPER_QUANTILE = 0.99;
+const COARSE_PIXEL_COUNT = 300_000;
+const MAX_FINE_PIXEL_COUNT = 1_500_000;
 /** The box height, in pixels of its input, at which the detector separates dense lines. */
-const FINE_TEXT_HEIGHT = T('FH', 26);
-const LOGO_AREA_WIDTH = T('LW', 190);
+const FINE_TEXT_HEIGHT = 26;
+
 const MIN_LINE_COUNT = 2;
 const MIN_COARSE_LINE_COUNT = 8;
-const MIN_COARSE_TEXT_HEIGHT = T('CH', 11);
+const MIN_COARSE_TEXT_HEIGHT = 11;
+const MIN_HEIGHT_RATIO = 0.4;
 const MIN_LARGE_HEIGHT_RATIO = 1.4;
 const MIN_COVERED_FRACTION = 0.7;
 const MAX_ANGLE_DEVIATION = Math.PI / 7;
 const ORIENTATION_SAMPLE_COUNT = 8;
+const ORIENTATION_SAMPLE_ASPECT_RATIO = 6;
 /** The classifier errs towards upside down: blurred upright text scores up to 0.3, and inverted text over 0.9. */
 const MIN_UPSIDE_DOWN_PROBABILITY = 0.65;
 
@@ -51,7 +54,7 @@ async function detectBoxes(
   const width = toInputLength(area.width);
   const height = toInputLength(area.height);
   const paddedArea = { ...area, width: width / scale, height: height / scale };
-  const map = await models.detectText(cropImage(image, paddedArea, width, height));
+  const map = await models.detectText(cropImage(image, paddedArea, width, height, PHOTO_PAPER_QUANTILE));
   return extractTextBoxes(map).map((box) => ({
     ...toImagePoint(area, { x: (box.x - width / 2) / scale, y: (box.y - height / 2) / scale }),
     width: box.width / scale,
@@ -107,10 +110,17 @@ async function detectCoarseBoxes(
   const scale = getScaleForPixelCount(imageArea, COARSE_PIXEL_COUNT);
   const boxes = await detectBoxes(models, image, imageArea, scale);
   const lines = boxes.filter(isLongBox);
-  if (process.env.DBG) console.log('coarse', lines.length, (measureTextHeight(lines) * scale).toFixed(1));
   const isLegible =
     lines.length >= MIN_COARSE_LINE_COUNT && measureTextHeight(lines) * scale >= MIN_COARSE_TEXT_HEIGHT;
   return isLegible ? boxes : detectBoxes(models, image, imageArea, 2 * scale);
+}
+
+/** Removes the short boxes that are too low for a character or lie inside a longer box. */
+function removeSpecks(boxes: TextBox[]): TextBox[] {
+  const minHeight = MIN_HEIGHT_RATIO * measureTextHeight(boxes);
+  const isNested = (box: TextBox) =>
+    boxes.some((other) => other.width > box.width && containsPoint(other, box));
+  return boxes.filter((box) => isLongBox(box) || (box.height >= minHeight && !isNested(box)));
 }
 
 /** Adds the large `coarseBoxes`, such as a logo, that the fine pass missed or split into fragments. */
@@ -127,33 +137,15 @@ function restoreLargeBoxes(fineBoxes: TextBox[], coarseBoxes: TextBox[]): TextBo
   ];
 }
 
-/** Detects text around the top of the receipt at a small scale, as a logo can be too large for both passes. */
-async function detectLogo(
-  models: PaddleModels,
-  image: GrayImage,
-  { boxes, pageAngle }: TextLayout,
-): Promise<TextBox[]> {
-  const { left, right, top } = measureBounds(boxes.filter(isLongBox).flatMap(getCorners), pageAngle);
-  const width = right - left;
-  const area = toRectangle({ left, right, top: top - 0.5 * width, bottom: top + 0.25 * width }, pageAngle);
-  const logoBoxes = await detectBoxes(models, image, area, LOGO_AREA_WIDTH / width);
-  return logoBoxes.filter(
-    (box) =>
-      isParallel(box, pageAngle) &&
-      !boxes.some((other) => containsPoint(box, other) && other.height < 0.5 * box.height),
-  );
-}
-
 async function isUpsideDown(models: PaddleModels, image: GrayImage, boxes: TextBox[]): Promise<boolean> {
   const samples = boxes
     .toSorted((left, right) => right.width - left.width)
     .slice(0, ORIENTATION_SAMPLE_COUNT);
   const classifyBox = (box: TextBox) => {
-    const width = Math.min(box.width, (box.height * CLASSIFIER_WIDTH * T('CW', 1.5)) / LINE_HEIGHT);
+    const width = Math.min(box.width, ORIENTATION_SAMPLE_ASPECT_RATIO * box.height);
     return models.classifyOrientation(cropImage(image, { ...box, width }, CLASSIFIER_WIDTH, LINE_HEIGHT));
   };
   const probability = computeMean(await Promise.all(samples.map(classifyBox)));
-  if (process.env.DBG) console.log('flip', probability.toFixed(2));
   return probability > MIN_UPSIDE_DOWN_PROBABILITY;
 }
 
@@ -175,19 +167,9 @@ export async function locateText(models: PaddleModels, image: GrayImage): Promis
     getScaleForPixelCount(textArea, MAX_FINE_PIXEL_COUNT),
   );
   const fineBoxes = await detectBoxes(models, image, textArea, scale);
-  const boxes = alignBoxes(restoreLargeBoxes(fineBoxes, coarseBoxes), pageAngle);
-  if (process.env.DBG)
-    console.log(
-      'area',
-      ((textArea.width * textArea.height * scale * scale) / 1e6).toFixed(2),
-      'h',
-      (measureTextHeight(boxes) * scale).toFixed(1),
-      'n',
-      boxes.length,
-    );
+  const boxes = alignBoxes(removeSpecks(restoreLargeBoxes(fineBoxes, coarseBoxes)), pageAngle);
   if (!boxes.some(isLongBox)) return { boxes: [], pageAngle };
-  const layout = (await isUpsideDown(models, image, boxes))
+  return (await isUpsideDown(models, image, boxes))
     ? { boxes: boxes.map(flipBox), pageAngle: pageAngle + Math.PI }
     : { boxes, pageAngle };
-  return { ...layout, boxes: restoreLargeBoxes(layout.boxes, await detectLogo(models, image, layout)) };
 }

@@ -2,11 +2,10 @@ import { foldText } from '@tallyroll/common/text';
 
 import { alignReadings, type CharacterPair } from './alignReadings';
 import { isLetter, isSpace, UNREAD_INK, type Reading, type RecognizedCharacter } from './reading';
-import { T } from './tuning';
 
-const MIN_TESSERACT_CONFIDENCE = T('LT', 0.9);
+const MIN_TESSERACT_CONFIDENCE = 0.9;
 const MIN_SYMBOL_CONFIDENCE = 0.5;
-const MAX_REPLACED_LETTER_CONFIDENCE = T('LP', 0.7);
+const MAX_REPLACED_LETTER_CONFIDENCE = 0.7;
 const MAX_REPLACED_DIGIT_CONFIDENCE = 0.9;
 /** What PP-OCR prints for the characters that its alphabet lacks, apart from accented letters. */
 const SUBSTITUTES: Record<string, string> = { '€': 'eE', '£': 'eECf', ß: 'B' };

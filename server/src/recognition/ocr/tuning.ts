@@ -1,1 +1,0 @@
-export const T = (name: string, value: number) => Number(process.env[name] ?? value);
