@@ -1,8 +1,8 @@
-import type { RecognizedReceipt } from '@tallyroll/common/api/scan';
-
 import { createMerchantIndex } from '../../server/src/merchants/createMerchantIndex';
 import { parseReceipt } from '../../server/src/recognition/parser/parseReceipt';
 import type { TextRow, TextSegment } from '../../server/src/recognition/textRow';
+
+import type { RecognizedReceipt } from '@tallyroll/common/api/scan';
 
 const CHARACTER_WIDTH = 10;
 const ROW_HEIGHT = 20;

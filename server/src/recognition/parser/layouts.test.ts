@@ -430,6 +430,57 @@ Gesamtbetrag | 68,36 EUR`,
     items: ['Super E10: 40 × 1.709 = 68.36'],
   },
   {
+    layout: 'a French pump ticket with the amount only as the total',
+    text: `STATION DU PONT
+SIRET 123 456 789
+Gazole
+Quantité = 30,50 L
+Prix unit. = 1,679 EUR
+MONTANT TTC | 51,21 EUR`,
+    fields: { total: '51.21' },
+    items: ['Gazole: 30.5 × 1.679 = 51.21'],
+  },
+  {
+    layout: 'a US pump ticket with three-decimal figures in the price column',
+    text: `FUELSTOP
+Salem, OR 97301
+Unleaded
+Gallons | 10.512
+Price/Gal | $3.459
+Fuel Sale | $36.36
+Credit | $36.36`,
+    fields: { store: 'Fuelstop', total: '36.36' },
+    items: ['Unleaded: 10.512 × 3.459 = 36.36'],
+  },
+  {
+    layout: 'a US supermarket that repeats a promotion as a saving',
+    text: `PALM MARKET
+Miami, FL 33101
+OAT CEREAL | 4.99 F
+Promotion | -2.50 F
+You Saved 2.50
+BREAD
+1 @ 2 FOR 5.00 | 2.50 F
+You Saved 1.09
+Order Total | 4.99`,
+    fields: { total: '4.99' },
+    items: ['OAT CEREAL: 4.99 − 2.50 = 2.49', 'BREAD: 3.59 − 1.09 = 2.50'],
+  },
+  {
+    layout: 'a Portuguese supermarket with savings in brackets',
+    text: `MERCADO DA VILA
+NIF 500000000
+ARROZ AGULHA 1KG | 1,29
+  Poupança Imediata | (0,30)
+BANANA | 1,105 X 1,15 | 1,27
+TOTAL | 2,56
+TOTAL POUPANÇA | (0,30)
+TOTAL A PAGAR | 2,26
+Multibanco | 2,26`,
+    fields: { total: '2.26', currency: 'EUR' },
+    items: ['ARROZ AGULHA 1KG: 1.29 − 0.30 = 0.99', 'BANANA: 1.105 × 1.15 = 1.27'],
+  },
+  {
     layout: 'a Swiss restaurant with a euro conversion',
     text: `Gasthaus Alpenblick
 CHE-123.456.789 MWST

@@ -1,12 +1,6 @@
 import type { CategoryKey } from '@tallyroll/common/categories';
 import { suggestMerchantCategory } from '@tallyroll/common/categorization/suggestMerchantCategory';
 
-import type { BrandMatch, MerchantIndex } from '../../../merchants/MerchantIndex';
-import { computeMedian } from '../lines/computeMedian';
-import type { ReceiptLine } from '../lines/ReceiptLine';
-import { countLetters } from '../lines/textLine';
-import type { ReceiptLocale } from '../locale/detectLocale';
-import { toSkeleton } from '../vocabulary/skeleton';
 import { type Field, UNREADABLE_FIELD } from './Field';
 import {
   listFooterNames,
@@ -14,6 +8,12 @@ import {
   type NameCandidate,
   type PaperExtent,
 } from './storeNameCandidates';
+import type { BrandMatch, MerchantIndex } from '../../../merchants/MerchantIndex';
+import { computeMedian } from '../lines/computeMedian';
+import type { ReceiptLine } from '../lines/ReceiptLine';
+import { countLetters } from '../lines/textLine';
+import type { ReceiptLocale } from '../locale/detectLocale';
+import { toSkeleton } from '../vocabulary/skeleton';
 
 export interface StoreField extends Field {
   category: CategoryKey | null;
@@ -42,6 +42,10 @@ const REPETITION_REWARD = 1.2;
 const MAX_REPETITION_COUNT = 2;
 const MIN_DISTINCTIVE_LENGTH = 4;
 const MIN_SCORE = 0.5;
+const MIN_LEAD = 1.5;
+const CONTESTED_CONFIDENCE = 0.6;
+/** A branch is often headed by the name of its town. */
+const TOWN_PENALTY = 4;
 /** Without an address or tax number in it, the header is probably cut off, and the name with it. */
 const PARTIAL_HEADER_PENALTY = 1.5;
 
@@ -52,6 +56,7 @@ const MISREADINGS = 'nn>m rn>m h>m n>m u>v 0>o 1>l l>i д>а я>а н>м н>и �
 
 const WEB_ADDRESS_PATTERN =
   /(?:www\W{1,2}|@|\/\/)([a-z][a-z\d-]{2,})\.|\b([a-z][a-z\d-]{2,})\.(?:com?|[a-z]{2}\/)\b/i;
+const TOWN_PATTERN = /\b\d{4,5} (\p{L}[\p{L} -]+)$/u;
 const CAPITALIZED_WORD_PATTERN = /(?<!\p{L})\p{Lu}\p{L}{3,}/gu;
 /** Brands that a receipt names as its payment provider, till maker or social network. */
 const SERVICE_PATTERN =
@@ -85,7 +90,7 @@ function findMisreadBrand(name: string, findBrand: BrandFinder): BrandMatch | un
 }
 
 function matchBrand(
-  { name, score }: NameCandidate,
+  { name, score, lineIndex }: NameCandidate,
   findBrand: BrandFinder,
   locale: ReceiptLocale,
 ): StoreCandidate[] {
@@ -99,7 +104,9 @@ function matchBrand(
     (brandKey.length < MIN_DISTINCTIVE_LENGTH && /\d|#/.test(name));
   const penalty =
     (isLocalBrand(brand, locale) ? 0 : FOREIGN_BRAND_PENALTY) + (isWeak ? WEAK_MATCH_PENALTY : 0);
-  return [{ name: brand.name, brand, doubt: 0, score: score + BRAND_REWARDS[brand.quality] - penalty }];
+  return [
+    { name: brand.name, brand, doubt: 0, lineIndex, score: score + BRAND_REWARDS[brand.quality] - penalty },
+  ];
 }
 
 /** Finds brands in a web address, on a footer line of their own, or as a word such as an own label's. */
@@ -109,7 +116,7 @@ function listMentionedBrands(
   findBrand: BrandFinder,
 ): StoreCandidate[] {
   const toCandidates = (brand: BrandMatch | null, score: number) =>
-    brand ? [{ name: brand.name, brand, doubt: 0, score }] : [];
+    brand ? [{ name: brand.name, brand, doubt: 0, lineIndex: line.index, score }] : [];
   const domain = WEB_ADDRESS_PATTERN.exec(line.text)?.slice(1).find(Boolean);
   if (domain) return toCandidates(findBrand(domain), MENTION_SCORES.webAddress);
   const lineBrand = isInFooter ? findBrand(line.text) : null;
@@ -126,15 +133,26 @@ function listMentionedBrands(
     .flatMap((brand) => toCandidates(brand, line.isInPriceColumn ? 0 : MENTION_SCORES.word));
 }
 
-function countRepetitions(name: string, lineKeys: string[]): number {
+/** Any other mention confirms a brand. A plain name must come first, or it is the remainder of a longer one. */
+function countRepetitions({ name, brand, lineIndex }: StoreCandidate, lineKeys: string[]): number {
   const key = toSkeleton(name);
-  const lineCount =
-    key.length < MIN_DISTINCTIVE_LENGTH ? 0 : lineKeys.filter((lineKey) => lineKey.includes(key)).length;
-  return Math.min(MAX_REPETITION_COUNT, Math.max(0, lineCount - 1));
+  const mentions = lineKeys.filter(
+    (lineKey, index) => (brand ? index !== lineIndex : index > lineIndex) && lineKey.includes(key),
+  );
+  return key.length < MIN_DISTINCTIVE_LENGTH ? 0 : Math.min(MAX_REPETITION_COUNT, mentions.length);
 }
 
 /** A brand is checked against the index; any other name is only as good as its letters. */
-function rateCandidate({ score, doubt, brand }: StoreCandidate): number {
+function rateCandidate(
+  { score, doubt, brand, lineIndex }: StoreCandidate,
+  ranking: StoreCandidate[],
+): number {
+  // Below a strong name of its own, a brand among other words can be a landmark or a host store.
+  const hasRivalAbove = ranking.some(
+    (rival) =>
+      rival.lineIndex < lineIndex && rival.brand?.name !== brand?.name && rival.score > score - MIN_LEAD,
+  );
+  if (brand?.quality === 'partial' && hasRivalAbove) return CONTESTED_CONFIDENCE;
   return Math.min(brand ? 0.97 : 0.85 - doubt / 5, 0.34 + score / 10);
 }
 
@@ -163,6 +181,7 @@ export function findStore(
   const headerNames = listHeaderNames(headerLines, paper, computeMedian(lines.map(({ height }) => height)));
   const names = [...headerNames, ...listFooterNames(otherLines, paper)];
   const headerPenalty = headerLines.some(({ text }) => /\d\d/.test(text)) ? 0 : PARTIAL_HEADER_PENALTY;
+  const towns = lines.flatMap(({ text }) => TOWN_PATTERN.exec(text)?.[1] ?? []).map(toSkeleton);
   const lineKeys = lines.map(({ text }) => toSkeleton(text));
 
   const candidates: StoreCandidate[] = [
@@ -170,15 +189,20 @@ export function findStore(
     ...lines
       .flatMap((line) => listMentionedBrands(line, line.index > body.lastIndex, findBrand))
       .filter(({ brand }) => isLocalBrand(brand!, locale)),
-    ...names.map((candidate) => ({ ...candidate, score: candidate.score - headerPenalty })),
+    ...names.map((candidate) => ({
+      ...candidate,
+      score:
+        candidate.score - headerPenalty - (towns.includes(toSkeleton(candidate.name)) ? TOWN_PENALTY : 0),
+    })),
   ];
-  const [best] = candidates
+  const ranking = candidates
     .map((candidate) => ({
       ...candidate,
-      score: candidate.score + REPETITION_REWARD * countRepetitions(candidate.name, lineKeys),
+      score: candidate.score + REPETITION_REWARD * countRepetitions(candidate, lineKeys),
     }))
     .sort((left, right) => right.score - left.score);
 
+  const [best] = ranking;
   const headerText = headerNames
     .filter(({ score }) => score > 0)
     .map(({ name }) => name)
@@ -189,6 +213,6 @@ export function findStore(
     value: best.name,
     category:
       best.brand?.category ?? suggestMerchantCategory(best.name) ?? suggestMerchantCategory(headerText),
-    confidence: rateCandidate(best),
+    confidence: rateCandidate(best, ranking),
   };
 }

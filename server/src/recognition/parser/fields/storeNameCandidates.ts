@@ -3,7 +3,7 @@ import { findCurrencyCandidates } from '@tallyroll/common/currencySymbols';
 import { clampValue } from '../../ocr/statistics';
 import type { ReceiptLine } from '../lines/ReceiptLine';
 import { countLetters, getTextConfidence, listColumns, type TextRange } from '../lines/textLine';
-import { hasExactKeyword, hasKeyword, measureKeywordShare } from '../vocabulary/findKeywords';
+import { hasExactKeyword, hasKeyword, measureKeywordShare } from '../vocabulary/keywordMatch';
 
 export interface NameCandidate {
   name: string;
@@ -11,6 +11,7 @@ export interface NameCandidate {
   score: number;
   /** 0 for clearly read letters; about 1 when some are probably wrong. */
   doubt: number;
+  lineIndex: number;
 }
 
 /** The horizontal extent of the receipt's items and totals. Text outside it is background. */
@@ -36,8 +37,9 @@ const BRANCH_PATTERN = /(?<=\p{L}{4}) -+ .*/u;
 const DECORATION_PATTERN = /^[^\p{L}\d"«]+|[^\p{L}\d"».)!?]+$/gu;
 const LETTER_SPACING_PATTERN = /(?<!\S)(?:\S ){3,}\S(?!\S)/gu;
 const QUOTED_NAME_PATTERN = /^ ?(?:\p{L}{2,12} ?)?["«“][^"»”\t]{3,}["»”]?/u;
-const POSTAL_LINE_PATTERN = /\d{4,}|^\d+\p{L}?[,/-]|,\s*\d+\w?$|\d+\/\d+|\p{Ll},\s?[A-Z]{2}\b/u;
-const HOUSE_NUMBER_PATTERN = /\p{L}{3}.*\s\d{1,3}\s?\p{L}?$|^\d{1,4}\s\p{L}{2}/u;
+const POSTAL_LINE_PATTERN =
+  /\d{4,}|^\d+\p{L}?[,/-]|,\s*\d+\w?$|\d+\/\d+|\p{Ll},\s?[A-Z]{2}\b|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/u;
+const HOUSE_NUMBER_PATTERN = /\p{L}{3}.* \d{1,3} ?\p{L}?$|^\d{1,4}\s\p{L}{2}/u;
 const WEB_OR_TIME_PATTERN = /www|http|\.com\b|@\w+\.|\d:\d\d/i;
 
 /** Returns the line's text without the specks and background text at its ends. */
@@ -66,7 +68,7 @@ function cleanName(text: string): string {
 
 function isAddress({ text, keywords }: ReceiptLine, nextLine?: ReceiptLine): boolean {
   const isAbovePostcode =
-    HOUSE_NUMBER_PATTERN.test(text) && /^\d{4,6}\s?\p{L}|\p{L}\s\d{5}$/u.test(nextLine?.text ?? '');
+    HOUSE_NUMBER_PATTERN.test(text) && /(?:^|\t)\d{4,6}\s?\p{L}|\p{L}\s\d{5}$/u.test(nextLine?.text ?? '');
   const hasAddressWord =
     hasExactKeyword(keywords, 'address') || (hasKeyword(keywords, 'address') && /\d/.test(text));
   return (
@@ -108,7 +110,7 @@ function measurePenalty(line: ReceiptLine, range: TextRange, nextLine?: ReceiptL
       !hasKeyword(line.keywords, 'greeting', 'business', 'legalForm') &&
       2.1,
     findCurrencyCandidates(name).length > 0 && 3,
-    name.includes(':') && 2.5,
+    /:\s*\S/.test(line.text.slice(range.start, range.end)) && 2.5,
     isSentence(name) && !hasLegalForm && 2.5,
     countLetters(name) < 3 && 3,
     countLetters(name) === 3 && 1,
@@ -178,17 +180,24 @@ export function listHeaderNames(
       clampValue(2 * (line.height / usualHeight - 1), -REWARDS.maxHeight, REWARDS.maxHeight);
     if ((penalty <= MAX_RANKED_PENALTY && !isGeneric(line)) || isAddress(line)) rank++;
 
-    candidates.push({ doubt, name, score: score - (isGeneric(line) ? GENERIC_NAME_PENALTY : 0) });
+    candidates.push({
+      doubt,
+      lineIndex: line.index,
+      name,
+      score: score - (isGeneric(line) ? GENERIC_NAME_PENALTY : 0),
+    });
     // The brand can follow the company's quoted name.
     if (findQuotedName(line))
       candidates.push({
         doubt,
+        lineIndex: line.index,
         name: cleanName(line.text.slice(findQuotedName(line)!.end)),
         score: score - GENERIC_NAME_PENALTY,
       });
     if (next && next.penalty <= MAX_RANKED_PENALTY) {
       candidates.push({
         doubt,
+        lineIndex: line.index,
         name: `${name} ${next.name}`,
         score: score + (isNameEnding(next.line) ? REWARDS.legalForm : -JOINED_NAME_PENALTY),
       });
@@ -203,6 +212,6 @@ export function listFooterNames(footerLines: ReceiptLine[], paper: PaperExtent):
     .filter((line) => scoreWords(line) > 0 && !isGeneric(line))
     .map((line) => {
       const { name, penalty, doubt } = readName(line, paper);
-      return { name, doubt, score: OUTSIDE_HEADER_SCORE + scoreWords(line) - penalty };
+      return { name, doubt, lineIndex: line.index, score: OUTSIDE_HEADER_SCORE + scoreWords(line) - penalty };
     });
 }

@@ -11,6 +11,8 @@ export interface DraftItem {
   subtractedDiscount: number;
   /** Savings that the printed amount contains already. */
   containedSaving: number;
+  /** The readings of the lines that state its discounts and savings. */
+  reductionSteps: Step[];
 }
 
 export function getItemName({ nameLines }: DraftItem): string {

@@ -1,17 +1,26 @@
-import type { ReceiptLayout } from '../lines/ReceiptLine';
-import type { Step } from '../solver/Reading';
 import { assignDiscounts } from './assignDiscounts';
 import { assignNames } from './assignNames';
 import { assignQuantities } from './assignQuantities';
 import type { DraftItem } from './DraftItem';
 import { removeVoids } from './removeVoids';
+import type { ReceiptLayout } from '../lines/ReceiptLine';
+import type { Step } from '../solver/Reading';
 
 const MIN_NUMBERED_ITEM_COUNT = 3;
 
 function createItem(step: Step): DraftItem {
-  const isPrintedAmount = Math.abs(step.amount) === step.line.amounts[0]?.magnitude;
+  const isPrintedAmount = step.line.amounts
+    .slice(0, 1)
+    .every(({ magnitude }) => magnitude === Math.abs(step.amount));
   const pricing = isPrintedAmount ? step.line.pricing : null;
-  return { step, nameLines: [], pricing, subtractedDiscount: 0, containedSaving: pricing?.discount ?? 0 };
+  return {
+    step,
+    nameLines: [],
+    pricing,
+    reductionSteps: [],
+    subtractedDiscount: 0,
+    containedSaving: pricing?.discount ?? 0,
+  };
 }
 
 /** Leading numbers that run 1, 2, 3 are positions, not counts. */

@@ -1,11 +1,11 @@
 import { sumAmounts } from '@tallyroll/common/money';
 
-import { matchesPercentage } from '../lines/findPricing';
+import { type DraftItem, getItemTotal } from './DraftItem';
+import { createReferenceMeasure, findReferencedItem } from './findReferencedItem';
+import { matchesPercentage } from '../lines/multiplication';
 import type { ReceiptLine } from '../lines/ReceiptLine';
 import { hasGapAbove, measureIndent } from '../lines/spacing';
 import type { Step } from '../solver/Reading';
-import { type DraftItem, getItemTotal } from './DraftItem';
-import { createReferenceMeasure, findReferencedItem } from './findReferencedItem';
 
 /** Where a reduction stands relative to the items. */
 interface Placement {
@@ -69,20 +69,37 @@ function findDiscountedItem(
   return nearItems.findLast((item) => isPercentageOf(step, item.step.amount)) ?? nearItems.at(-1);
 }
 
-function recordSaving({ step, itemsAbove, isAfterLastItem }: Placement, hasItemSavings: boolean): void {
+/** Below the last item, a saving can be that item's or the sum of all savings. */
+function isSavingsSummary(
+  { step, itemsAbove, isAfterLastItem }: Placement,
+  hasItemSavings: boolean,
+): boolean {
+  if (!isAfterLastItem || itemsAbove.length === 1) return false;
+  const { line, amount } = step;
   const item = itemsAbove.at(-1)!;
   const earlierSavings = sumAmounts(
     itemsAbove.map((other) => other.containedSaving + other.subtractedDiscount),
   );
-  const isSummary =
-    isAfterLastItem &&
-    itemsAbove.length > 1 &&
-    (step.amount === earlierSavings ||
-      (!hasItemSavings &&
-        step.line.kind !== 'saving' &&
-        !step.line.numbers.some(({ isPercentage }) => isPercentage) &&
-        step.line.lefts[0]! <= item.step.line.lefts[0]! + 1));
-  if (!isSummary && item.containedSaving !== step.amount) item.containedSaving += step.amount;
+  if (amount === earlierSavings) return true;
+  if (hasItemSavings || isPercentageOf(step, item.step.amount + amount)) return false;
+  const isIndented = line.lefts[0]! > item.step.line.lefts[0]! + line.height / 2;
+  return (
+    (earlierSavings > 0 && amount > earlierSavings && item.reductionSteps.length > 0) ||
+    (line.kind !== 'saving' && !isIndented)
+  );
+}
+
+function recordSaving(placement: Placement, hasItemSavings: boolean): void {
+  const { step, itemsAbove } = placement;
+  const item = itemsAbove.at(-1)!;
+  // A saving line can repeat what the item's columns or its discount line state.
+  if (
+    isSavingsSummary(placement, hasItemSavings) ||
+    [item.pricing?.discount, item.subtractedDiscount].includes(step.amount)
+  )
+    return;
+  item.containedSaving += step.amount;
+  item.reductionSteps.push(step);
 }
 
 /** A regular price stands below its item, per piece or for the whole quantity. */
@@ -137,8 +154,12 @@ export function assignDiscounts(items: DraftItem[], steps: Step[], lines: Receip
     }
     const item =
       itemsAbove.length > 0 ? findDiscountedItem(placement, hasItemReductions(placement), lines) : undefined;
-    if (item) item.subtractedDiscount += step.amount;
-    else basketDiscount += step.amount;
+    if (item) {
+      item.subtractedDiscount += step.amount;
+      item.reductionSteps.push(step);
+    } else {
+      basketDiscount += step.amount;
+    }
   }
   placements
     .filter(({ step, isAfterSum }) => step.role === 'regularPrice' && !isAfterSum)

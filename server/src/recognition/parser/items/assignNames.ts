@@ -1,9 +1,9 @@
+import type { DraftItem } from './DraftItem';
 import type { ReceiptLine } from '../lines/ReceiptLine';
 import { hasGapAbove, measureIndent } from '../lines/spacing';
 import { countLetters } from '../lines/textLine';
 import type { Step } from '../solver/Reading';
-import { hasExactKeyword, hasKeyword, measureKeywordShare } from '../vocabulary/findKeywords';
-import type { DraftItem } from './DraftItem';
+import { hasExactKeyword, hasKeyword, measureKeywordShare } from '../vocabulary/keywordMatch';
 
 /** The lines without an amount that touch an item, nearest first. */
 interface Surroundings {
@@ -76,7 +76,11 @@ function collectNameLines(
 }
 
 const getLength = (line: ReceiptLine) => line.label.text.length;
-const hasOwnName = ({ item }: Surroundings) => item.step.line.label.text !== '';
+/** A line such as "Original price  2.00" holds the amount of the product named above it. */
+const isPriceLabel = ({ kind, strength }: ReceiptLine) =>
+  (kind === 'regularPrice' || kind === 'netPrice') && strength === 1;
+const hasOwnName = ({ item: { step } }: Surroundings) =>
+  step.line.label.text !== '' && !isPriceLabel(step.line);
 
 /** Returns the share of the room before the line's figures that its label would fill with one more word. */
 function measureFill({ label, lefts, rights, amounts, pricing }: ReceiptLine, wordLength: number): number {

@@ -1,7 +1,8 @@
-import { findFactors, findPrintedMultiplication, isProductOf, toPricing } from '../lines/findPricing';
+import type { DraftItem } from './DraftItem';
+import { toPricing } from '../lines/findPricing';
+import { findFactors, findPrintedMultiplication, isProductOf } from '../lines/multiplication';
 import type { Pricing, ReceiptLayout, ReceiptLine } from '../lines/ReceiptLine';
 import type { Step } from '../solver/Reading';
-import type { DraftItem } from './DraftItem';
 
 const MAX_LINE_DISTANCE = 3;
 

@@ -1,9 +1,9 @@
 import { distance } from 'fastest-levenshtein';
 
-import type { ReceiptLine } from '../lines/ReceiptLine';
-import { hasKeyword } from '../vocabulary/findKeywords';
-import { splitWords } from '../vocabulary/skeleton';
 import { type DraftItem, getItemName } from './DraftItem';
+import type { ReceiptLine } from '../lines/ReceiptLine';
+import { hasKeyword } from '../vocabulary/keywordMatch';
+import { splitWords } from '../vocabulary/skeleton';
 
 const MIN_WORD_LENGTH = 3;
 /** Matching letters needed before a line counts as naming a product. */

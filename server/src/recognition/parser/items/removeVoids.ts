@@ -1,10 +1,10 @@
 import { distance } from 'fastest-levenshtein';
 
+import { type DraftItem, getItemName } from './DraftItem';
 import type { ReceiptLine } from '../lines/ReceiptLine';
 import type { Step } from '../solver/Reading';
-import { hasKeyword } from '../vocabulary/findKeywords';
+import { hasKeyword } from '../vocabulary/keywordMatch';
 import { toSkeleton } from '../vocabulary/skeleton';
-import { type DraftItem, getItemName } from './DraftItem';
 
 const MAX_NAME_DIFFERENCE = 0.25;
 

@@ -1,6 +1,6 @@
-import type { KeywordMatch } from '../vocabulary/findKeywords';
 import type { NumberToken } from './numberTokens';
 import type { TextLine, TextRange } from './textLine';
+import type { KeywordMatch } from '../vocabulary/keywordMatch';
 
 /** One way to read the amount of a line. Amounts are integers in the receipt's smallest printed unit. */
 export interface AmountCandidate extends TextRange {
@@ -59,6 +59,8 @@ export interface ReceiptLine extends TextLine, Classification {
   numbers: NumberToken[];
   /** The most likely reading first. Empty for a line without an amount. */
   amounts: AmountCandidate[];
+  /** The well-formed amounts to the left of `amounts`, such as a unit price. */
+  earlierAmounts: AmountCandidate[];
   isInPriceColumn: boolean;
   pricing: Pricing | null;
   label: Label;

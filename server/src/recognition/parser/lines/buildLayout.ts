@@ -1,20 +1,23 @@
 import { getCurrencyExponent } from '@tallyroll/common/currencies';
 
-import type { ReceiptLocale } from '../locale/detectLocale';
-import {
-  getKeywordFinder,
-  hasExactKeyword,
-  type KeywordFinder,
-  type KeywordMatch,
-} from '../vocabulary/findKeywords';
 import { classifyLine, MIN_FIRM_STRENGTH } from './classifyLine';
-import { detectFractionLength, findAmounts, isAmountToken, type NumberedLine } from './findAmounts';
+import {
+  detectFractionLength,
+  findAmounts,
+  findEarlierAmounts,
+  isAmountToken,
+  type NumberedLine,
+} from './findAmounts';
 import { findLabel, isInsideName } from './findLabel';
-import { findPricing, findPrintedMultiplication } from './findPricing';
+import { findPricing } from './findPricing';
 import { markTaxTables } from './markTaxTables';
+import { findPrintedMultiplication } from './multiplication';
 import { findNumberTokens, restoreDigits } from './numberTokens';
 import type { AmountCandidate, LineKind, ReceiptLayout } from './ReceiptLine';
 import { joinLines, sliceLine, type TextLine } from './textLine';
+import type { ReceiptLocale } from '../locale/detectLocale';
+import { getKeywordFinder, type KeywordFinder } from '../vocabulary/findKeywords';
+import { hasExactKeyword, type KeywordMatch } from '../vocabulary/keywordMatch';
 
 /** The kinds whose label may stand on one row and whose amount on the next. */
 const WRAPPING_KINDS: LineKind[] = [
@@ -131,6 +134,7 @@ export function buildLayout(textLines: TextLine[], locale: ReceiptLocale): Recei
       ...line,
       index,
       amounts,
+      earlierAmounts: findEarlierAmounts(line, amounts[0], fractionLength),
       isInPriceColumn,
       ...describeLine(line, amounts, findKeywords(line.text), fractionLength),
     };

@@ -1,8 +1,8 @@
-import { hasKeyword, type KeywordMatch } from '../vocabulary/findKeywords';
-import { CURRENCY_MARK, UNIT } from '../vocabulary/units';
-import type { KeywordKind } from '../vocabulary/Vocabulary';
 import type { Classification, LineKind } from './ReceiptLine';
 import { countLetters } from './textLine';
+import { hasKeyword, type KeywordMatch } from '../vocabulary/keywordMatch';
+import { CURRENCY_MARK, UNIT } from '../vocabulary/units';
+import type { KeywordKind } from '../vocabulary/Vocabulary';
 
 type Rule = [kind: LineKind, ...requirements: KeywordKind[][]];
 
@@ -39,7 +39,7 @@ const RULES: Rule[] = [
 ];
 
 /** Keywords of these kinds are common in product names, so they explain no part of a label. */
-const NAME_KINDS: KeywordKind[] = ['department', 'business', 'address', 'legalForm', 'deposit'];
+const NAME_KINDS: KeywordKind[] = ['department', 'business', 'address', 'legalForm', 'deposit', 'fuel'];
 const MARK_PATTERN = new RegExp(`${CURRENCY_MARK}|(?<!\\p{L})(?:${UNIT}|\\p{L}{1,2}(?!\\p{L}))`, 'giu');
 /** From this strength, a line is taken for its kind rather than for a product with a keyword in its name. */
 export const MIN_FIRM_STRENGTH = 0.6;

@@ -1,8 +1,8 @@
-import { CURRENCY_MARK } from '../vocabulary/units';
 import { computeMedian } from './computeMedian';
 import type { NumberToken } from './numberTokens';
 import type { AmountCandidate } from './ReceiptLine';
 import type { TextLine } from './textLine';
+import { CURRENCY_MARK } from '../vocabulary/units';
 
 export interface NumberedLine extends TextLine {
   numbers: NumberToken[];
@@ -175,6 +175,24 @@ function measureColumnOffset(sample: ColumnSample, samples: ColumnSample[]): num
   return (
     (sample.right - columnRight) / computeMedian(nearSamples.map(({ characterWidth }) => characterWidth))
   );
+}
+
+/** Returns the well-formed amounts to the left of `amount`. Without decimals, they look like any other number. */
+export function findEarlierAmounts(
+  line: NumberedLine,
+  amount: AmountCandidate | undefined,
+  fractionLength: number,
+): AmountCandidate[] {
+  if (!amount || fractionLength === 0) return [];
+  return line.numbers
+    .filter((token) => token.end <= amount.start && isAmountToken(token, fractionLength) && !token.hasUnit)
+    .map(({ start, end, value, isNegative }) => ({
+      start,
+      end,
+      magnitude: toMagnitude(value, fractionLength),
+      isNegative,
+      cost: 0,
+    }));
 }
 
 /** Finds the amount of each line, and whether it stands in the column of line totals. */

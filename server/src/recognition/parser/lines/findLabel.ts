@@ -1,6 +1,6 @@
-import { CURRENCY_MARK, MULTIPLICATION_SIGN, UNIT } from '../vocabulary/units';
 import type { Label } from './ReceiptLine';
 import { countLetters, getTextConfidence, listColumns, type TextLine, type TextRange } from './textLine';
+import { CURRENCY_MARK, MULTIPLICATION_SIGN, UNIT } from '../vocabulary/units';
 
 const MAX_CONFIDENCE_SPREAD = 0.25;
 
@@ -21,6 +21,7 @@ const PREFIX_PATTERNS = [
   /^\d{1,2}\W?\d{4,}\s/,
   /^(?:\d{1,3}|[ЗбБ])[.):](?=\s|\p{L})/u,
   /^(?:\d{4,}\p{L}?|0\d{1,2})(?=\s)/u,
+  /^(?:арт|art|код)\W{0,3}(?:№|n[or])?\W?\d{3,}/iu,
   /^\d{6,}|^\d{4,}[/ ]\p{L}{2}\/(?:\p{L}\/)?/u,
   /^[^\t]{1,2}\t(?=.*\p{L}{3})/u,
 ];
@@ -37,7 +38,7 @@ const SUFFIX_PATTERNS = [
 ];
 
 function hasWords(text: string): boolean {
-  const words = text.replace(MARK_PATTERN, ' ').replace(/\bnet\b/i, ' ');
+  const words = text.replace(MARK_PATTERN, ' ').replace(/\bnet\b|(?<=^|\d)\s*for\s*(?=\W?\d|$)/i, ' ');
   return /\p{L}{2}/u.test(words) && (countLetters(words) > 2 || !/\d{3}/.test(words));
 }
 

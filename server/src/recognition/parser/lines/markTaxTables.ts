@@ -1,6 +1,6 @@
-import { hasKeyword } from '../vocabulary/findKeywords';
 import { MIN_FIRM_STRENGTH } from './classifyLine';
 import type { ReceiptLine } from './ReceiptLine';
+import { hasKeyword } from '../vocabulary/keywordMatch';
 
 const MAX_ROW_COUNT = 5;
 

@@ -1,5 +1,5 @@
-import { CURRENCY_MARK, MEASURE_UNIT, MULTIPLICATION_SIGN, UNIT } from '../vocabulary/units';
 import type { TextRange } from './textLine';
+import { CURRENCY_MARK, MEASURE_UNIT, MULTIPLICATION_SIGN, UNIT } from '../vocabulary/units';
 
 export interface NumberToken extends TextRange {
   /** The unsigned value as a decimal string. */
@@ -68,9 +68,10 @@ const MULTIPLICATION_AFTER_PATTERN = createPattern(
   `^\\.?\\s*(?:${UNIT}|${CURRENCY_MARK}(?:/${UNIT})?)?\\s*(?:${MULTIPLICATION_SIGN}|x(?=\\s?\\d))`,
 );
 
-/** Replaces the letters inside amounts with the digits that they resemble. The length stays the same. */
+/** Puts right the characters in and beside amounts that OCR takes for their lookalikes. The length stays the same. */
 export function restoreDigits(text: string): string {
   return text
+    .replace(/(?<=(?:^|\t)\d{1,2} )[0e©®](?= \$?\d+[.,]\d\d)/g, '@')
     .replace(/(?<=[\d /])1b(?!\p{L})/gu, 'lb')
     .replace(MISREAD_AMOUNT_PATTERN, (amount) =>
       /\d/.test(amount) ? amount.replace(/\p{L}/gu, (letter) => DIGIT_BY_LETTER[letter]!) : amount,

@@ -42,7 +42,7 @@ export const COUNTRIES: Country[] = [
     callingCode: '44',
     terms: /\.co\.uk\b|\bgb ?\d{3} ?\d{4} ?\d{2}\b|\b[a-z]{1,2}\d[a-z\d]? \d[abd-hjlnp-uw-z]{2}\s*$/gm,
     hints:
-      /\bvat\b|\b(?:london|manchester|birmingham|glasgow|edinburgh|leeds|bristol|plc|clubcard|nectar)\b|\b0[12]\d{1,3} \d{3,4} ?\d{3,4}\b/g,
+      /\bvat\b|(?<=\bvat )(?:no|number|reg)|\b(?:london|manchester|birmingham|glasgow|edinburgh|leeds|bristol|plc|clubcard|nectar)\b|\b0[12]\d{1,3} \d{3,4} ?\d{3,4}\b/g,
   },
   {
     code: 'CA',
@@ -246,7 +246,7 @@ export const COUNTRIES: Country[] = [
     currency: 'COP',
     languages: ['es'],
     callingCode: '57',
-    terms: /\b(?:dian|bogota|medellin|colombia|impoconsumo)\b/g,
+    terms: /\b(?:dian|bogota|medellin|colombia|impoconsumo)\b|\bnit\W+[89]\d\d\.?\d{3}\.?\d{3}/g,
     hints: /\bn\.?i\.?t\b/g,
   },
   {

@@ -2,8 +2,10 @@ import { findCurrencyCandidates } from '@tallyroll/common/currencySymbols';
 import type { Language } from '@tallyroll/common/languages';
 import { foldText } from '@tallyroll/common/text';
 
-import { getKeywordFinder, hasKeyword, type KeywordFinder, scoreLanguages } from '../vocabulary/findKeywords';
 import { COUNTRIES, type Country } from './countries';
+import { getKeywordFinder, type KeywordFinder } from '../vocabulary/findKeywords';
+import { hasKeyword } from '../vocabulary/keywordMatch';
+import { scoreLanguages } from '../vocabulary/scoreLanguages';
 
 export interface ReceiptLocale {
   /** The languages whose keywords the receipt prints, the main one first. */
@@ -35,6 +37,12 @@ const AMBIGUOUS_MARK_PATTERN =
   /^(?:all|top|cup|pen|bob|mad|gel|sos|try|mop|bam|dop|ron|cop|lei|ft|tl|fr|peso|amd|std|sle|kgs)$/i;
 const NUMBER_BEFORE_PATTERN = /\d\s*$/;
 const NUMBER_AFTER_PATTERN = /^[\s.:)]*-?\d/;
+
+/** By date order, the dates that cannot be in that order. */
+const FOREIGN_DATE_PATTERNS: Record<string, RegExp> = {
+  dayFirst: /(?<![\d/])(?:0?[1-9]|1[0-2])\/(?:1[3-9]|2\d|3[01])\/\d\d/,
+  monthFirst: /(?<![\d/])(?:1[3-9]|2\d|3[01])\/(?:0?[1-9]|1[0-2])\/\d\d/,
+};
 
 function countDistinctMatches(text: string, pattern: RegExp | undefined): number {
   return pattern ? Math.min(MAX_MATCHES_PER_PATTERN, new Set(text.match(pattern)).size) : 0;
@@ -82,7 +90,8 @@ function scoreCountryText(country: Country, foldedText: string): number {
     TERM_WEIGHT * countDistinctMatches(foldedText, country.terms) +
     HINT_WEIGHT * countDistinctMatches(foldedText, country.hints) +
     (domainPattern.test(foldedText) ? TERM_WEIGHT - HINT_WEIGHT : 0) +
-    (phonePattern.test(foldedText) ? TERM_WEIGHT : 0)
+    (phonePattern.test(foldedText) ? TERM_WEIGHT : 0) -
+    (FOREIGN_DATE_PATTERNS[country.dateOrder ?? 'dayFirst']?.test(foldedText) ? 2 * HINT_WEIGHT : 0)
   );
 }
 

@@ -1,6 +1,6 @@
-import type { Country } from '../locale/countries';
 import type { ReceiptLayout, ReceiptLine } from '../lines/ReceiptLine';
 import type { TextRange } from '../lines/textLine';
+import type { Country } from '../locale/countries';
 
 export type Role =
   | 'item'

@@ -1,69 +1,103 @@
-import { isAmountToken, toMagnitude } from '../lines/findAmounts';
-import { matchesPercentage } from '../lines/findPricing';
-import type { AmountCandidate, ReceiptLine } from '../lines/ReceiptLine';
 import { getKeywordCost } from './keywordCost';
 import type { Reading, Role, SolverContext, Tally } from './Reading';
-
-/** The cost of an unlabelled, unsigned amount being a discount whose minus was lost. */
-const LOST_SIGN_COST = 4;
-const OTHER_COLUMN_COST = 1;
+import { MIN_FIRM_STRENGTH } from '../lines/classifyLine';
+import { matchesPercentage } from '../lines/multiplication';
+import type { AmountCandidate, ReceiptLine } from '../lines/ReceiptLine';
 
 type RoleCosts = Partial<Record<Role, number>>;
 
-/** A discount line may print its base or the net price too: "Desconto -0,50  4,99". */
-function listPrintedAmounts(line: ReceiptLine, fractionLength: number): AmountCandidate[] {
-  const otherAmounts = line.numbers
-    .filter(
-      (token) =>
-        fractionLength > 0 && isAmountToken(token, fractionLength) && token.end <= line.amounts[0]!.start,
-    )
-    .map((token) => ({
-      ...token,
-      magnitude: toMagnitude(token.value, fractionLength),
-      cost: OTHER_COLUMN_COST,
-    }));
-  const amounts = [...line.amounts, ...otherAmounts.slice(-2)];
-  // "Saved 0.60 off 4.09"
-  const savingKeyword = line.keywords.find((keyword) => keyword.kinds.has('saving'));
-  const statedSaving =
-    savingKeyword &&
-    otherAmounts.find(({ start }) => start >= savingKeyword.end && start - savingKeyword.end < 4);
-  if (statedSaving)
-    return amounts.map((amount) => ({ ...amount, cost: amount === statedSaving ? 0 : OTHER_COLUMN_COST }));
-  if (line.amounts[0]!.isNegative || !otherAmounts.some(({ isNegative }) => isNegative)) return amounts;
-  return amounts.map((amount) => ({ ...amount, cost: amount.isNegative ? 0 : OTHER_COLUMN_COST }));
+/** The cost of each role of a reduction, by what its position and wording suggest. */
+const ROLE_COSTS = {
+  repeatedSavings: { ignored: -0.5, discount: 1.5 },
+  savingsSummary: { ignored: 0, discount: 0.7 },
+  belowSubtotal: { discount: 0, ignored: 1 },
+  belowTotal: { discount: 0.6, ignored: 0.1 },
+  provenContained: { saving: 0, discount: 1.5 },
+  savingKeyword: { saving: 0, discount: 1 },
+  signed: { discount: 0, saving: 1.5 },
+  unsigned: { discount: 0, saving: 1 },
+  offColumn: { discount: 0.5, saving: 0.3 },
+} satisfies Record<string, RoleCosts>;
+
+const COSTS = {
+  otherColumn: 1,
+  weakUnsignedKeyword: 1.5,
+  otherKeyword: 2,
+  basketRemainder: 1.5,
+  provenRegularPrice: -0.2,
+  repeatedNetPrice: -0.3,
+  unexplainedNetPrice: 1,
+  derivedReduction: 0.3,
+  lostSign: 4,
+  lostSignPercentageRebate: 1.5,
+  lostSignSubtotalRebate: 1,
+};
+const MAX_KEYWORD_DISTANCE = 3;
+
+/** A discount line may print its base or the net price too: "Desconto -0,50  4,99", "Saved 0.60 off 4.09". */
+function listPrintedAmounts({ amounts, earlierAmounts, keywords }: ReceiptLine): AmountCandidate[] {
+  const savingKeyword = keywords.find((keyword) => keyword.kinds.has('saving'));
+  const statedAmount =
+    earlierAmounts.find(
+      ({ start }) =>
+        savingKeyword && start >= savingKeyword.end && start - savingKeyword.end <= MAX_KEYWORD_DISTANCE,
+    ) ?? (amounts[0]!.isNegative ? undefined : earlierAmounts.findLast(({ isNegative }) => isNegative));
+  const likelyAmounts = statedAmount ? [statedAmount] : amounts;
+  return [...amounts, ...earlierAmounts.slice(-2)].map((amount) =>
+    likelyAmounts.includes(amount) ? amount : { ...amount, cost: amount.cost + COSTS.otherColumn },
+  );
+}
+
+/** A percentage, or a regular price on the line above, can show that the item's amount is already reduced. */
+function isProvenContained(
+  line: ReceiptLine,
+  reduction: number,
+  { lastItemAmount }: Tally,
+  lineAbove?: ReceiptLine,
+): boolean {
+  const regularAmount = lastItemAmount + reduction;
+  if (lineAbove?.amounts[0]?.magnitude === regularAmount && lineAbove.kind !== 'netPrice') return true;
+  return (
+    matchesPercentage(line, reduction, regularAmount) && !matchesPercentage(line, reduction, lastItemAmount)
+  );
+}
+
+/** Among the items, a reduction equals the sum of the earlier ones by chance, unless it ends the list. */
+function repeatsSavings(line: ReceiptLine, reduction: number, tally: Tally, lines: ReceiptLine[]): boolean {
+  if (reduction !== tally.savingSum) return false;
+  if (tally.section !== 'items' || line.kind === 'savingsSummary') return true;
+  const nextAmountLine = lines.slice(line.index + 1).find(({ isInPriceColumn }) => isInPriceColumn);
+  return tally.savingCount > 1 && line.kind !== 'other' && nextAmountLine?.kind !== 'other';
 }
 
 function getRoleCosts(
   line: ReceiptLine,
-  amount: AmountCandidate,
+  { magnitude, isNegative }: AmountCandidate,
   tally: Tally,
-  lineAbove?: ReceiptLine,
+  lines: ReceiptLine[],
 ): RoleCosts {
-  const isAmongItems = tally.section === 'items';
-  const repeatsSavings = amount.magnitude === tally.savingSum && (tally.savingCount > 1 || !isAmongItems);
-  if (line.kind === 'savingsSummary' || (repeatsSavings && (line.kind !== 'other' || !isAmongItems))) {
-    return { ignored: 0, discount: repeatsSavings ? 1.5 : 0.7 };
-  }
-  if (!isAmongItems) {
-    const isLikely = tally.section === 'subtotal' && (amount.isNegative || line.kind !== 'saving');
-    return isLikely ? { discount: 0, ignored: 1 } : { discount: 0.6, ignored: 0.1 };
-  }
-  // A percentage, or a regular price on the line above, tells whether the item's amount is from before or after the reduction.
-  const isOfNetAmount = matchesPercentage(line, amount.magnitude, tally.lastItemAmount + amount.magnitude);
-  const isRegularPriceAbove =
-    lineAbove?.amounts[0]?.magnitude === tally.lastItemAmount + amount.magnitude &&
-    lineAbove.kind !== 'netPrice';
-  if (
-    isRegularPriceAbove ||
-    (isOfNetAmount && !matchesPercentage(line, amount.magnitude, tally.lastItemAmount))
-  )
-    return { saving: 0, discount: 1.5 };
-  if (line.kind === 'saving' && !amount.isNegative) return { saving: 0, discount: 1 };
-  const isSubtractionLikely = amount.isNegative || line.isInPriceColumn;
-  return isSubtractionLikely
-    ? { discount: 0, saving: amount.isNegative ? 1.5 : 1 }
-    : { discount: 0.5, saving: 0.3 };
+  const hasSavingKeyword = line.kind === 'saving' && !isNegative;
+  if (repeatsSavings(line, magnitude, tally, lines)) return ROLE_COSTS.repeatedSavings;
+  if (line.kind === 'savingsSummary') return ROLE_COSTS.savingsSummary;
+  if (tally.section === 'subtotal' && !hasSavingKeyword) return ROLE_COSTS.belowSubtotal;
+  if (tally.section !== 'items') return ROLE_COSTS.belowTotal;
+  if (isProvenContained(line, magnitude, tally, lines[line.index - 1])) return ROLE_COSTS.provenContained;
+  if (hasSavingKeyword) return ROLE_COSTS.savingKeyword;
+  if (isNegative) return ROLE_COSTS.signed;
+  return line.isInPriceColumn ? ROLE_COSTS.unsigned : ROLE_COSTS.offColumn;
+}
+
+/** "15% off 3.62" under an item of 3.08 states the regular price. */
+function isRegularPrice(
+  line: ReceiptLine,
+  { magnitude, isNegative }: AmountCandidate,
+  { lastItemAmount }: Tally,
+): boolean {
+  return (
+    !isNegative &&
+    magnitude > lastItemAmount &&
+    matchesPercentage(line, magnitude - lastItemAmount, magnitude)
+  );
 }
 
 function readReduction(
@@ -72,100 +106,106 @@ function readReduction(
   tally: Tally,
   { lines }: SolverContext,
 ): Reading[] {
-  const keywordCost = amount.isNegative ? 0 : 1.5 * (1 - line.strength);
+  const keywordCost = amount.isNegative ? 0 : COSTS.weakUnsignedKeyword * (1 - line.strength);
   if (amount.magnitude === 0) return [{ role: 'ignored', amount: 0, cost: 2 * keywordCost }];
+  if (isRegularPrice(line, amount, tally))
+    return [{ role: 'regularPrice', amount: amount.magnitude, cost: COSTS.provenRegularPrice }];
+
   const key = `${line.kind} ${line.keyword} ${amount.isNegative} ${tally.section}`;
-  const readings: Reading[] = Object.entries(getRoleCosts(line, amount, tally, lines[line.index - 1])).map(
-    ([role, cost]) => ({
-      role: role as Role,
-      amount: amount.magnitude,
-      cost: cost + keywordCost + amount.cost,
-      source: amount,
-      convention: { key, cost: cost + keywordCost },
-    }),
-  );
-  // "15% off 3.62" under an item of 3.08 states the regular price.
-  const isRegularPrice = line.numbers.some(
-    ({ isPercentage, value }) =>
-      isPercentage &&
-      value !== 50 &&
-      Math.abs(amount.magnitude * (1 - value / 100) - tally.lastItemAmount) <= 1,
-  );
-  if (isRegularPrice && !amount.isNegative)
-    return [{ role: 'regularPrice', amount: amount.magnitude, cost: -0.2 }];
+  const readings = Object.entries(getRoleCosts(line, amount, tally, lines)).map(([role, cost]): Reading => ({
+    role: role as Role,
+    amount: amount.magnitude,
+    cost: cost + keywordCost + amount.cost,
+    source: amount,
+    convention: { key, cost: cost + keywordCost },
+  }));
   // A discount total can hold the item discounts and a further basket discount.
   const remainder = amount.magnitude - tally.savingSum;
   if (tally.savingSum > 0 && remainder > 0 && line.kind !== 'other') {
-    readings.push({ role: 'basketDiscount', amount: remainder, cost: 1.5 + keywordCost + amount.cost });
+    readings.push({
+      role: 'basketDiscount',
+      amount: remainder,
+      cost: COSTS.basketRemainder + keywordCost + amount.cost,
+    });
   }
   return readings;
 }
 
 /** A line such as "price you pay" either repeats the item's net amount or is the only sign of its discount. */
-function readNetPrice(amount: AmountCandidate, tally: Tally, keywordCost: number): Reading[] {
-  const difference = tally.lastItemAmount - amount.magnitude;
-  const repetition: Reading = {
-    role: 'ignored',
-    amount: 0,
-    cost: keywordCost + (difference === 0 ? -0.3 : 1),
-  };
-  return difference > 0
-    ? [repetition, { role: 'discount', amount: difference, cost: keywordCost + 0.3 }]
-    : [repetition];
+function readNetPrice(line: ReceiptLine, netPrice: number, { lastItemAmount }: Tally): Reading[] {
+  const difference = lastItemAmount - netPrice;
+  const repetitionCost = difference === 0 ? COSTS.repeatedNetPrice : COSTS.unexplainedNetPrice;
+  const readings: Reading[] = [{ role: 'ignored', amount: 0, cost: getKeywordCost(line) + repetitionCost }];
+  if (difference > 0)
+    readings.push({
+      role: 'discount',
+      amount: difference,
+      cost: getKeywordCost(line) + COSTS.derivedReduction,
+    });
+  return readings;
 }
 
 /** A row with an old and a new price can explain the item above it, whichever of the two that prints. */
 function readOldAndNewPrice(newPrice: number, saving: number, { lastItemAmount }: Tally): Reading[] {
-  if (lastItemAmount === newPrice) return [{ role: 'saving', amount: saving, cost: 0.2 }];
-  return lastItemAmount === newPrice + saving ? [{ role: 'discount', amount: saving, cost: 0.2 }] : [];
+  const role =
+    lastItemAmount === newPrice ? 'saving' : lastItemAmount === newPrice + saving ? 'discount' : undefined;
+  return role ? [{ role, amount: saving, cost: COSTS.derivedReduction }] : [];
 }
 
-function listCandidateReadings(line: ReceiptLine, tally: Tally, context: SolverContext): Reading[] {
+/** A line with neither a keyword nor a minus is a discount only if OCR lost the sign. */
+function readLostSign(line: ReceiptLine, amount: AmountCandidate, tally: Tally): Reading[] {
+  const fits =
+    tally.section === 'items' ? amount.magnitude <= tally.lastItemAmount : amount.magnitude < tally.sum;
+  if (!fits || (line.strength >= MIN_FIRM_STRENGTH && line.kind !== 'note')) return [];
+  const cost =
+    COSTS.lostSign +
+    amount.cost -
+    (line.numbers.some((token) => token.isPercentage) ? COSTS.lostSignPercentageRebate : 0) -
+    (tally.section === 'subtotal' ? COSTS.lostSignSubtotalRebate : 0);
+  return [
+    {
+      role: 'discount',
+      amount: amount.magnitude,
+      cost,
+      source: amount,
+      convention: { key: line.label.text, cost: cost / 2 },
+    },
+  ];
+}
+
+function readByKind(line: ReceiptLine, tally: Tally, context: SolverContext): Reading[] {
   const amount = line.amounts[0]!;
-  const keywordCost = getKeywordCost(line);
+  if (line.pricing?.discount && (line.label.text === '' || line.kind === 'netPrice')) {
+    return readOldAndNewPrice(amount.magnitude, line.pricing.discount, tally);
+  }
   switch (line.kind) {
     case 'discount':
     case 'saving':
     case 'savingsSummary':
     case 'voucher':
-      return listPrintedAmounts(line, context.fractionLength).flatMap((candidate) =>
-        readReduction(line, candidate, tally, context),
-      );
+      return listPrintedAmounts(line).flatMap((candidate) => readReduction(line, candidate, tally, context));
     case 'netPrice':
       return amount.isNegative
         ? readReduction(line, amount, tally, context)
-        : readNetPrice(amount, tally, keywordCost);
+        : readNetPrice(line, amount.magnitude, tally);
     case 'regularPrice':
-      return [{ role: 'regularPrice', amount: amount.magnitude, cost: keywordCost + amount.cost }];
+      return [{ role: 'regularPrice', amount: amount.magnitude, cost: getKeywordCost(line) + amount.cost }];
     case 'depositReturn':
     case 'void':
     case 'rounding':
       return [];
     default: {
-      if (amount.isNegative) {
-        const otherKindCost = line.kind === 'other' || line.kind === 'note' ? 0 : 2 * line.strength;
-        return readReduction(line, { ...amount, cost: amount.cost + otherKindCost }, tally, context);
-      }
-      const isPlausible =
-        tally.section === 'items' ? amount.magnitude <= tally.lastItemAmount : amount.magnitude < tally.sum;
-      const hasPercentage = line.numbers.some((token) => token.isPercentage);
-      const cost =
-        LOST_SIGN_COST - (hasPercentage ? 1.5 : 0) - (tally.section === 'subtotal' ? 1 : 0) + amount.cost;
-      const convention = { key: `unsigned ${line.label.text.replace(/\P{L}/gu, '')}`, cost: cost / 2 };
-      return isPlausible && (line.kind === 'other' || line.strength < 0.6 || line.kind === 'note')
-        ? [{ role: 'discount', amount: amount.magnitude, cost, source: amount, convention }]
-        : [];
+      if (!amount.isNegative) return readLostSign(line, amount, tally);
+      const keywordCost = line.kind === 'note' ? 0 : COSTS.otherKeyword * line.strength;
+      return readReduction(line, { ...amount, cost: amount.cost + keywordCost }, tally, context);
     }
   }
 }
 
-/** Lists the ways in which a line can state a reduction. */
+/** Lists the ways in which a line can state a reduction. No discount exceeds the sum so far. */
 export function listDiscountReadings(line: ReceiptLine, tally: Tally, context: SolverContext): Reading[] {
   if (tally.itemCount === 0) return [];
-  if (line.pricing?.discount && (line.label.text === '' || line.kind === 'netPrice'))
-    return readOldAndNewPrice(line.amounts[0]!.magnitude, line.pricing.discount, tally);
-  const isSubtracted = ({ role }: Reading) => role === 'discount' || role === 'basketDiscount';
-  return listCandidateReadings(line, tally, context).filter(
-    (reading) => !isSubtracted(reading) || reading.amount <= tally.sum,
+  return readByKind(line, tally, context).filter(
+    ({ role, amount }) => (role !== 'discount' && role !== 'basketDiscount') || amount <= tally.sum,
   );
 }

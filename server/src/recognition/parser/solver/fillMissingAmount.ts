@@ -1,9 +1,9 @@
+import type { Step } from './Reading';
+import type { Solution } from './solveReceipt';
 import type { ReceiptLine } from '../lines/ReceiptLine';
 import { measureIndent } from '../lines/spacing';
 import { countLetters, getTextConfidence } from '../lines/textLine';
-import { measureKeywordShare } from '../vocabulary/findKeywords';
-import type { Step } from './Reading';
-import type { Solution } from './solveReceipt';
+import { measureKeywordShare } from '../vocabulary/keywordMatch';
 
 const MIN_ITEM_COUNT = 3;
 const MIN_NAME_LETTER_COUNT = 4;

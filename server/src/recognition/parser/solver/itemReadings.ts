@@ -1,9 +1,5 @@
 import { distance } from 'fastest-levenshtein';
 
-import { isAmountToken, toMagnitude } from '../lines/findAmounts';
-import { findPrintedMultiplication, isProductOf, multiply } from '../lines/findPricing';
-import type { AmountCandidate, LineKind, ReceiptLine } from '../lines/ReceiptLine';
-import { hasKeyword } from '../vocabulary/findKeywords';
 import {
   explainsNeighbour,
   getAmountOmission,
@@ -12,6 +8,9 @@ import {
   type Omission,
 } from './omissionCost';
 import type { Reading, Section, SolverContext, Tally } from './Reading';
+import { findPrintedMultiplication, isProductOf, multiply } from '../lines/multiplication';
+import type { AmountCandidate, LineKind, ReceiptLine } from '../lines/ReceiptLine';
+import { hasKeyword } from '../vocabulary/keywordMatch';
 
 /** The cost of reading a line as an item when its label is nothing but a keyword of that kind. */
 const KEYWORD_COSTS: Partial<Record<LineKind, number>> = {
@@ -43,31 +42,11 @@ const MAX_AMOUNT_TO_SUM_RATIO = 5;
 const OUTLIER_COST = 2.5;
 
 /** Where a line prints its price twice and the two differ in one digit, either can be the misread one. */
-function listRepeatedPrices(
-  { numbers, amounts, pricing }: ReceiptLine,
-  { fractionLength }: SolverContext,
-): AmountCandidate[] {
-  const amount = amounts[0]!;
-  return numbers
-    .filter(
-      (token) =>
-        token.end < amount.start &&
-        fractionLength > 0 &&
-        isAmountToken(token, fractionLength) &&
-        !token.hasUnit,
-    )
-    .map((token) => ({
-      ...amount,
-      start: token.start,
-      end: token.end,
-      magnitude: toMagnitude(token.value, fractionLength),
-      cost: COMPUTED_AMOUNT_COST,
-    }))
-    .filter(
-      ({ magnitude }) =>
-        (!pricing?.unitPrice || pricing.discount > 0) &&
-        distance(String(magnitude), String(amount.magnitude)) === 1,
-    );
+function listRepeatedPrices({ amounts, earlierAmounts, pricing }: ReceiptLine): AmountCandidate[] {
+  if (pricing?.unitPrice && pricing.discount === 0) return [];
+  return earlierAmounts
+    .filter(({ magnitude }) => distance(String(magnitude), String(amounts[0]!.magnitude)) === 1)
+    .map((price) => ({ ...price, isNegative: amounts[0]!.isNegative, cost: COMPUTED_AMOUNT_COST }));
 }
 
 export interface ItemAnalysis {
@@ -131,7 +110,7 @@ export function analyzeItemLine(line: ReceiptLine, context: SolverContext): Item
     multiplication && !isProductOf(multiplication, amount.magnitude, context.fractionLength);
   const readings = [
     ...line.amounts.flatMap((candidate) => readAmount(line, candidate, baseCost + columnCost)),
-    ...listRepeatedPrices(line, context).flatMap((price) => readAmount(line, price, baseCost)),
+    ...listRepeatedPrices(line).flatMap((price) => readAmount(line, price, baseCost)),
     ...(disagreesWithProduct ? readProduct(COMPUTED_AMOUNT_COST) : []),
   ];
   return { readings, omission: getAmountOmission(line, keywordCost, context) };

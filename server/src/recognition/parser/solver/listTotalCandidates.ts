@@ -1,6 +1,5 @@
 import { computeSum } from '../../ocr/statistics';
 import { MIN_FIRM_STRENGTH } from '../lines/classifyLine';
-import { isAmountToken, toMagnitude } from '../lines/findAmounts';
 import type { AmountCandidate, LineKind, ReceiptLayout, ReceiptLine } from '../lines/ReceiptLine';
 
 export interface TotalCandidate {
@@ -14,6 +13,8 @@ export interface TotalCandidate {
   isConfirmed: boolean;
   /** True when other lines point to a different total. */
   isContradicted: boolean;
+  /** True when no well-formed amount stands below it. */
+  isLastAmount: boolean;
   /** True for an unlabelled amount, which is the total only if the lines above add up to it. */
   requiresMatch: boolean;
 }
@@ -26,6 +27,7 @@ const REPETITION_REWARD = 0.6;
 const MAX_REPETITION_COUNT = 2;
 const TABLE_ROW_COST = 2;
 const CONTRADICTION_COST = 3;
+const ADJUSTMENT_BELOW_COST = 1;
 const LATER_TOTAL_COST = 2;
 /** "Balance due 0.00" usually follows the payment. */
 const ZERO_TOTAL_COST = 6;
@@ -69,18 +71,20 @@ interface Evidence {
 
 const isWellFormed = (line: ReceiptLine) => line.amounts[0]!.cost < 1;
 
-function collectEvidence({ lines: allLines, fractionLength }: ReceiptLayout): Evidence {
+function isAdjustment(line: ReceiptLine | undefined): boolean {
+  return (
+    line !== undefined && isKind(line, 'rounding', 'charge', 'discount', 'voucher') && getMagnitude(line) > 0
+  );
+}
+
+function collectEvidence({ lines: allLines }: ReceiptLayout): Evidence {
   const lines = allLines.filter((line) => line.amounts.length > 0);
   const isPositive = (line: ReceiptLine) => isWellFormed(line) && getMagnitude(line) > 0;
   return {
     lines,
-    magnitudesByLine: lines.map(({ numbers, amounts }) => {
-      const otherTokens = numbers.filter(
-        (token) =>
-          fractionLength > 0 && isAmountToken(token, fractionLength) && token.end <= amounts[0]!.start,
-      );
-      return [amounts[0]!.magnitude, ...otherTokens.map(({ value }) => toMagnitude(value, fractionLength))];
-    }),
+    magnitudesByLine: lines.map(({ amounts, earlierAmounts }) =>
+      [amounts[0]!, ...earlierAmounts].map(({ magnitude }) => magnitude),
+    ),
     payments: lines.filter((line) => isKind(line, 'payment') && isPositive(line)),
     changeLine: lines.find((line) => isKind(line, 'change') && isPositive(line)),
     largestMagnitude: Math.max(...lines.filter(isWellFormed).map(getMagnitude)),
@@ -131,6 +135,7 @@ function weighCandidate(
     isContradicted && CONTRADICTION_COST,
     magnitudesByLine[position]!.length > 1 && TABLE_ROW_COST,
     laterTotals.some((laterTotal) => laterTotal > magnitude) && LATER_TOTAL_COST,
+    !isSettled && isAdjustment(lines[position + 1]) && ADJUSTMENT_BELOW_COST,
     magnitude === 0 && ZERO_TOTAL_COST,
     FOLLOWING_ITEM_COST * countFollowingItems(lines, position),
   ];
@@ -140,6 +145,7 @@ function weighCandidate(
     cost: computeSum(costs.map(Number)),
     isConfirmed: isSettled || repetitionCount > 0,
     isContradicted,
+    isLastAmount: !lines.slice(position + 1).some(isWellFormed),
     requiresMatch:
       labelCost >= UNLABELLED_COST &&
       line.strength < MIN_STRENGTH &&

@@ -1,4 +1,6 @@
-import { isProductOf, type Multiplication } from '../lines/findPricing';
+import type { Reading, Section, Tally } from './Reading';
+import { MIN_FIRM_STRENGTH } from '../lines/classifyLine';
+import { isProductOf, type Multiplication } from '../lines/multiplication';
 import type { ReceiptLayout, ReceiptLine } from '../lines/ReceiptLine';
 
 /** The cost of leaving a line out of the sum while among the items. */
@@ -20,6 +22,11 @@ const OMISSION_COSTS = {
   /** Negative, because such a number must not become an item merely to narrow a gap. */
   numberInName: -1,
 };
+const OMISSION_COST_LIMITS: Record<Section, number> = { items: Infinity, subtotal: 1, closed: 0.1 };
+/** Above the first item, an amount can belong to the header. */
+const HEADER_OMISSION_FACTOR = 0.7;
+/** A line with a minus or a firm keyword has a role, so leaving it out costs at least this. */
+const MARKED_LINE_COSTS = { amongItems: 2.5, elsewhere: 1 };
 const MIN_OMISSION_COST = 0.3;
 /** A quantity line stands at most this many lines from the amount that it explains. */
 const QUANTITY_LINE_RANGE = 4;
@@ -35,7 +42,9 @@ export function explainsNeighbour(
   const below = lines.slice(index + 1, index + 1 + QUANTITY_LINE_RANGE).find(isInColumn);
   return [above, below].some(
     (line) =>
-      line && line.strength < 0.6 && isProductOf(multiplication, line.amounts[0]!.magnitude, fractionLength),
+      line &&
+      line.strength < MIN_FIRM_STRENGTH &&
+      isProductOf(multiplication, line.amounts[0]!.magnitude, fractionLength),
   );
 }
 
@@ -88,7 +97,7 @@ export function getAmountOmission(line: ReceiptLine, keywordCost: number, layout
   const reduce = (cost: number) => ({ cost: Math.max(MIN_OMISSION_COST, cost - keywordCost) });
   if (amountCost > 0.5) {
     const isLikelyItem =
-      line.strength < 0.6 && (isAmongItems(line, layout) || Boolean(line.pricing?.unitPrice));
+      line.strength < MIN_FIRM_STRENGTH && (isAmongItems(line, layout) || Boolean(line.pricing?.unitPrice));
     return reduce(isLikelyItem ? OMISSION_COSTS.malformedAmongItems : amountCost - 0.1);
   }
   if (line.label.text !== '') {
@@ -100,4 +109,27 @@ export function getAmountOmission(line: ReceiptLine, keywordCost: number, layout
   if (restatesAmountAbove(line, layout)) return { cost: OMISSION_COSTS.repetition };
   if (!line.isInPriceColumn) return { cost: OMISSION_COSTS.unexplainedUnitPrice, key: 'unitPrice' };
   return reduce(hasName(line, layout) ? OMISSION_COSTS.amountBelowName : OMISSION_COSTS.unnamed);
+}
+
+/** Returns the reading that every line has: it is no part of the sum. */
+export function readAsOmitted(
+  line: ReceiptLine,
+  { cost: lineCost, key }: Omission,
+  { itemCount, section }: Tally,
+): Reading {
+  const cost = Math.min(
+    lineCost * (itemCount === 0 ? HEADER_OMISSION_FACTOR : 1),
+    OMISSION_COST_LIMITS[section],
+  );
+  const amount = line.amounts[0]!;
+  const isMarked =
+    ((amount.isNegative && line.isInPriceColumn) || line.strength > MIN_FIRM_STRENGTH) && amount.cost < 1;
+  const markedCost =
+    section === 'items' && itemCount > 0 ? MARKED_LINE_COSTS.amongItems : MARKED_LINE_COSTS.elsewhere;
+  return {
+    role: 'ignored',
+    amount: 0,
+    cost: isMarked && section !== 'closed' ? Math.max(cost, markedCost) : cost,
+    convention: key === undefined ? undefined : { key, cost },
+  };
 }

@@ -1,5 +1,5 @@
-import type { TextLine, TextRange } from '../lines/textLine';
 import { getContribution, type Solution } from './solveReceipt';
+import type { TextLine, TextRange } from '../lines/textLine';
 
 export interface RepairedSolution extends Solution {
   /** The index of the line whose amount was repaired. */

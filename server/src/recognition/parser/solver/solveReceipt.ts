@@ -1,12 +1,13 @@
-import { MIN_FIRM_STRENGTH } from '../lines/classifyLine';
-import type { LineKind, ReceiptLayout, ReceiptLine } from '../lines/ReceiptLine';
-import type { Country } from '../locale/countries';
 import { listDiscountReadings } from './discountReadings';
 import { analyzeItemLine, type ItemAnalysis, listItemReadings } from './itemReadings';
 import { listTotalCandidates, type TotalCandidate } from './listTotalCandidates';
 import { getMismatchCost, isSingleDigitError, MISMATCH_COST } from './mismatchCost';
+import { readAsOmitted } from './omissionCost';
 import type { Reading, Role, Section, SolverContext, Step, Tally } from './Reading';
 import { listSummaryReadings } from './summaryReadings';
+import { MIN_FIRM_STRENGTH } from '../lines/classifyLine';
+import type { LineKind, ReceiptLayout, ReceiptLine } from '../lines/ReceiptLine';
+import type { Country } from '../locale/countries';
 
 export interface Solution {
   /** The chosen reading of each line with an amount, down to the total. */
@@ -30,7 +31,7 @@ interface Path extends Tally {
 }
 
 /** The paths kept after each line. It bounds the time to lines × BEAM_WIDTH × readings. */
-const BEAM_WIDTH = 160;
+const BEAM_WIDTH = 80;
 const MAX_COST_SPREAD = MISMATCH_COST + 3;
 const CONVENTION_CHANGE_COST = 1.5;
 const REPEATED_CONVENTION_REBATE = 0.9;
@@ -39,9 +40,6 @@ const CASH_ROUNDING_COST = 3;
 const MISSING_TOTAL_COST = 10;
 const SUM_KINDS: LineKind[] = ['amountDue', 'total', 'subtotal', 'payment'];
 const SECTIONS: Section[] = ['items', 'subtotal', 'closed'];
-const OMISSION_COST_LIMITS: Record<Section, number> = { items: Infinity, subtotal: 1, closed: 0.1 };
-/** Above the first item, an amount can belong to the header. */
-const HEADER_OMISSION_FACTOR = 0.7;
 
 const EMPTY_PATH: Path = {
   sum: 0,
@@ -73,11 +71,8 @@ function getCost(path: Path, { convention, role, cost }: Reading): number {
 function extendPath(path: Path, line: ReceiptLine, reading: Reading, cost: number): Path {
   const { role, amount, convention, gap = 0 } = reading;
   const isItem = role === 'item';
-  const saving = isItem
-    ? (line.pricing?.discount ?? 0)
-    : role === 'discount' || role === 'saving'
-      ? amount
-      : 0;
+  const statedSaving = role === 'discount' || role === 'saving' ? amount : 0;
+  const saving = isItem ? (line.pricing?.discount ?? 0) : statedSaving;
   const isNewConvention = convention !== undefined && !path.roleByConvention.has(convention.key);
   return {
     sum: path.sum + getContribution(reading) + gap,
@@ -101,27 +96,11 @@ function listReadings(
   tally: Tally,
   context: SolverContext,
 ): Reading[] {
-  const omissionCost = Math.min(
-    item.omission.cost * (tally.itemCount === 0 ? HEADER_OMISSION_FACTOR : 1),
-    OMISSION_COST_LIMITS[tally.section],
-  );
-  const isReduction =
-    (line.amounts[0]!.isNegative && line.isInPriceColumn) || (line.kind !== 'other' && line.strength > 0.6);
-  const keywordOmissionCost = tally.section === 'items' && tally.itemCount > 0 ? 2.5 : 1;
   return [
     ...listItemReadings(item, tally),
     ...listDiscountReadings(line, tally, context),
     ...listSummaryReadings(line, tally, context),
-    {
-      role: 'ignored',
-      amount: 0,
-      cost:
-        isReduction && tally.section !== 'closed' && line.amounts[0]!.cost < 1
-          ? Math.max(omissionCost, keywordOmissionCost)
-          : omissionCost,
-      convention:
-        item.omission.key === undefined ? undefined : { key: item.omission.key, cost: omissionCost },
-    },
+    readAsOmitted(line, item.omission, tally),
   ];
 }
 

@@ -1,102 +1,154 @@
+import { getKeywordCost } from './keywordCost';
+import { getMismatchCost } from './mismatchCost';
+import type { Reading, Section, SolverContext, Tally } from './Reading';
 import { MIN_FIRM_STRENGTH } from '../lines/classifyLine';
 import type { AmountCandidate, ReceiptLine } from '../lines/ReceiptLine';
-import { getMismatchCost } from './mismatchCost';
-import { getKeywordCost } from './keywordCost';
-import type { Reading, Section, SolverContext, Tally } from './Reading';
 
-const MATCH_REWARD = 1;
-/** Favours placing a gap at the subtotal, so that the lines below it can still be checked. */
-const RESTART_REBATE = 0.5;
+const COSTS = {
+  matchedSum: -1,
+  skippedFirstSum: 1.5,
+  skippedLaterSum: 0.3,
+  /** Favours placing a gap at the subtotal, so that the lines below it can still be checked. */
+  restartRebate: 0.5,
+  unusualIncludedTax: 0.7,
+  unusualAddedTax: 0.5,
+  addedDespiteIncluding: 2,
+  skippedRounding: 0.8,
+  unsignedRounding: 0.15,
+  roundingAgainstSign: 0.6,
+  chargeBelowTotal: 0.5,
+  skippedCharge: 1,
+  unlabelledSum: 0.3,
+  unlabelledRounding: 1,
+  unlabelledCharge: 1.5,
+  unlabelledChargeBelowTotal: 3,
+};
 /** No tax is a larger share of the sum than this. */
 const MAX_TAX_RATE = 0.35;
 /** Rounding never reaches one unit of a currency with decimals, or 100 of one without. */
 const MAX_ROUNDING = 100;
+const ROUND_STEP = 50;
+
+const createIgnored = (cost: number, section?: Section): Reading => ({
+  role: 'ignored',
+  amount: 0,
+  cost,
+  section,
+});
 
 function readCheckpoint(line: ReceiptLine, amount: AmountCandidate, tally: Tally): Reading[] {
+  const { magnitude } = amount;
   const section: Section = line.kind === 'subtotal' ? 'subtotal' : 'closed';
-  const keywordCost = getKeywordCost(line) + amount.cost;
-  const checkpoint = { role: 'checkpoint', amount: amount.magnitude, source: amount, section } as const;
-  if (tally.itemCount > 0 && [Math.abs(tally.sum), tally.sum + tally.savingSum].includes(amount.magnitude)) {
-    return [{ ...checkpoint, cost: Math.min(keywordCost, 1) - MATCH_REWARD }];
-  }
-  const isFirstSum = tally.section === 'items' && tally.itemCount > 0;
-  const skipped: Reading = {
-    role: 'ignored',
-    amount: 0,
-    cost: keywordCost + (isFirstSum ? 1.5 : 0.3),
-    section: tally.section === 'items' ? 'subtotal' : tally.section,
-  };
-  if (amount.magnitude === 0) return [{ role: 'ignored', amount: 0, cost: 0 }];
+  const labelCost = getKeywordCost(line) + amount.cost;
+  const checkpoint = { role: 'checkpoint', amount: magnitude, source: amount, section } as const;
   // The printed sum can be from before or after the item discounts.
-  const gaps = new Set([amount.magnitude - tally.sum, amount.magnitude - tally.sum - tally.savingSum]);
-  const restarts = [...gaps].map((gap) => ({
+  const grossSum = tally.sum + tally.savingSum;
+  if (tally.itemCount > 0 && (magnitude === Math.abs(tally.sum) || magnitude === grossSum)) {
+    return [{ ...checkpoint, cost: Math.min(0, labelCost + COSTS.matchedSum) }];
+  }
+  if (magnitude === 0) return [createIgnored(0)];
+
+  const isFirstSum = tally.section === 'items' && tally.itemCount > 0;
+  const skipCost = labelCost + (isFirstSum ? COSTS.skippedFirstSum : COSTS.skippedLaterSum);
+  const restarts = [...new Set([magnitude - tally.sum, magnitude - grossSum])].map((gap) => ({
     ...checkpoint,
     gap,
-    cost: keywordCost + getMismatchCost(gap, amount.magnitude) - RESTART_REBATE,
+    cost: labelCost + getMismatchCost(gap, magnitude) - COSTS.restartRebate,
   }));
-  return [skipped, ...restarts];
+  return [createIgnored(skipCost, tally.section === 'items' ? 'subtotal' : undefined), ...restarts];
 }
 
 function readTax(
   line: ReceiptLine,
   amount: AmountCandidate,
   tally: Tally,
-  context: SolverContext,
+  { country }: SolverContext,
 ): Reading[] {
-  const keywordCost = getKeywordCost(line);
-  const isLikelyAdded =
-    line.kind === 'tax' && context.country.isTaxAdded === true && tally.section !== 'closed';
-  const included: Reading = { role: 'ignored', amount: 0, cost: keywordCost + (isLikelyAdded ? 0.7 : 0) };
-  if (amount.magnitude > Math.abs(tally.sum) * MAX_TAX_RATE + 1) return [{ ...included, cost: keywordCost }];
-  const addedCost = isLikelyAdded ? 0 : line.kind === 'tax' ? 0.5 : 2;
-  const signedAmount = Math.sign(tally.sum) * amount.magnitude;
+  const labelCost = getKeywordCost(line);
+  if (amount.magnitude > Math.abs(tally.sum) * MAX_TAX_RATE + 1) return [createIgnored(labelCost)];
+  const isUsuallyAdded = line.kind === 'tax' && country.isTaxAdded === true && tally.section !== 'closed';
+  const unusualCost = line.kind === 'tax' ? COSTS.unusualAddedTax : COSTS.addedDespiteIncluding;
   return [
-    included,
-    { role: 'addedTax', amount: signedAmount, cost: keywordCost + addedCost + amount.cost, source: amount },
+    createIgnored(labelCost + (isUsuallyAdded ? COSTS.unusualIncludedTax : 0)),
+    {
+      role: 'addedTax',
+      amount: Math.sign(tally.sum) * amount.magnitude,
+      cost: labelCost + amount.cost + (isUsuallyAdded ? 0 : unusualCost),
+      source: amount,
+    },
   ];
 }
 
-function readRounding(amount: AmountCandidate, keywordCost: number): Reading[] {
-  const ignored: Reading = {
-    role: 'ignored',
-    amount: 0,
-    cost: keywordCost + (amount.magnitude === 0 ? 0 : 0.8),
-  };
-  if (amount.magnitude >= MAX_ROUNDING || amount.magnitude === 0) return [{ ...ignored, cost: keywordCost }];
+function readRounding(line: ReceiptLine, { magnitude, isNegative }: AmountCandidate): Reading[] {
+  const labelCost = getKeywordCost(line);
+  if (magnitude === 0 || magnitude >= MAX_ROUNDING) return [createIgnored(labelCost)];
   return [
-    ignored,
-    { role: 'charge', amount: -amount.magnitude, cost: keywordCost + (amount.isNegative ? 0 : 0.2) },
-    { role: 'charge', amount: amount.magnitude, cost: keywordCost + (amount.isNegative ? 0.6 : 0.1) },
+    createIgnored(labelCost + COSTS.skippedRounding),
+    {
+      role: 'charge',
+      amount: magnitude,
+      cost: labelCost + (isNegative ? COSTS.roundingAgainstSign : COSTS.unsignedRounding),
+    },
+    { role: 'charge', amount: -magnitude, cost: labelCost + (isNegative ? 0 : COSTS.unsignedRounding) },
   ];
 }
 
-/** A line whose label is unknown or unreadable can still be a sum, or a tax or fee after the subtotal. */
+function readCharge(line: ReceiptLine, amount: AmountCandidate, tally: Tally): Reading[] {
+  const labelCost = getKeywordCost(line);
+  const isBelowTotal = tally.section === 'closed';
+  return [
+    {
+      role: 'charge',
+      amount: amount.magnitude,
+      cost: labelCost + amount.cost + (isBelowTotal ? COSTS.chargeBelowTotal : 0),
+      source: amount,
+    },
+    createIgnored(labelCost + (isBelowTotal ? 0 : COSTS.skippedCharge)),
+  ];
+}
+
+/** A line whose label is unknown or unreadable can still be a sum, or a tax, fee or rounding after one. */
 function readUnknownLine(
   line: ReceiptLine,
   amount: AmountCandidate,
   tally: Tally,
-  context: SolverContext,
+  { country }: SolverContext,
 ): Reading[] {
+  const { magnitude } = amount;
+  const isBelowSum = tally.section !== 'items';
   const readings: Reading[] = [];
-  if (amount.magnitude === tally.sum && (tally.itemCount > 1 || tally.section !== 'items')) {
-    const section = tally.section === 'items' ? 'subtotal' : tally.section;
-    readings.push({ role: 'checkpoint', amount: amount.magnitude, cost: 0.3, source: amount, section });
+  if (magnitude === tally.sum && (isBelowSum || tally.itemCount > 1)) {
+    const section = isBelowSum ? tally.section : 'subtotal';
+    readings.push({
+      role: 'checkpoint',
+      amount: magnitude,
+      cost: COSTS.unlabelledSum,
+      source: amount,
+      section,
+    });
   }
-  if (tally.section !== 'items' && !amount.isNegative && amount.magnitude <= tally.sum * MAX_TAX_RATE) {
-    const isTax = context.country.isTaxAdded === true || line.numbers.some((token) => token.isPercentage);
-    const cost = (tally.section === 'subtotal' ? 1.5 : 3) + amount.cost;
-    readings.push({ role: isTax ? 'addedTax' : 'charge', amount: amount.magnitude, cost, source: amount });
+  if (isBelowSum && !amount.isNegative && magnitude <= tally.sum * MAX_TAX_RATE) {
+    const isTax = country.isTaxAdded === true || line.numbers.some((token) => token.isPercentage);
+    const cost = tally.section === 'subtotal' ? COSTS.unlabelledCharge : COSTS.unlabelledChargeBelowTotal;
+    readings.push({
+      role: isTax ? 'addedTax' : 'charge',
+      amount: magnitude,
+      cost: cost + amount.cost,
+      source: amount,
+    });
+  }
+  if (isBelowSum && magnitude > 0 && magnitude < MAX_ROUNDING && (tally.sum - magnitude) % ROUND_STEP === 0) {
+    readings.push({ role: 'charge', amount: -magnitude, cost: COSTS.unlabelledRounding + amount.cost });
   }
   return readings;
 }
 
-function readAmount(
+function readByKind(
   line: ReceiptLine,
   amount: AmountCandidate,
   tally: Tally,
   context: SolverContext,
 ): Reading[] {
-  const keywordCost = getKeywordCost(line);
   switch (line.kind) {
     case 'amountDue':
     case 'total':
@@ -106,29 +158,19 @@ function readAmount(
     case 'includedTax':
       return readTax(line, amount, tally, context);
     case 'rounding':
-      return readRounding(amount, keywordCost);
+      return readRounding(line, amount);
     case 'charge':
-      return [
-        {
-          role: 'charge',
-          amount: amount.magnitude,
-          cost: keywordCost + amount.cost + (tally.section === 'closed' ? 0.5 : 0),
-          source: amount,
-        },
-        { role: 'ignored', amount: 0, cost: keywordCost + (tally.section === 'closed' ? 0 : 1) },
-      ];
+      return readCharge(line, amount, tally);
     case 'payment':
     case 'change':
       return [
-        {
-          role: 'ignored',
-          amount: 0,
-          cost: keywordCost + amount.cost,
-          section: line.strength >= MIN_FIRM_STRENGTH ? 'closed' : undefined,
-        },
+        createIgnored(
+          getKeywordCost(line) + amount.cost,
+          line.strength >= MIN_FIRM_STRENGTH ? 'closed' : undefined,
+        ),
       ];
     case 'note':
-      return [{ role: 'ignored', amount: 0, cost: keywordCost }];
+      return [createIgnored(getKeywordCost(line))];
     default:
       return [];
   }
@@ -138,7 +180,7 @@ function readAmount(
 export function listSummaryReadings(line: ReceiptLine, tally: Tally, context: SolverContext): Reading[] {
   const isLabelUncertain = line.strength < MIN_FIRM_STRENGTH || line.kind === 'note';
   return line.amounts.flatMap((amount) => [
-    ...readAmount(line, amount, tally, context),
+    ...readByKind(line, amount, tally, context),
     ...(isLabelUncertain ? readUnknownLine(line, amount, tally, context) : []),
   ]);
 }

@@ -36,6 +36,7 @@ export interface Vocabulary {
   note: string;
   /** Labels of codes and fiscal attributes that stand between the lines of an item. */
   itemDetail: string;
+  fuel: string;
   columnHeader: string;
   /** Headings that group items. */
   department: string;

@@ -72,5 +72,6 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
   date: 'date, dated, invoice date',
   otherDate: `expires, expiry, expire, exp, expiration, valid, until, thru, return by, returns, before,
     due date, best before, ends, since`,
-  itemDetail: 'barcode, sku, upc, plu, item no, serial no, tare, art no',
+  itemDetail: 'barcode, sku, upc, plu, item no, serial no, tare, art no, gallons, price gal, litres, volume',
+  fuel: 'unleaded, unlead, unld, diesel, regular, premium, plus, petrol',
 };

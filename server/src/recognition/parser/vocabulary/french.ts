@@ -47,5 +47,6 @@ export const FRENCH_VOCABULARY: Vocabulary = {
   greeting: 'bienvenue chez, bienvenue à, bienvenue au, merci d avoir choisi',
   date: 'date, le',
   otherDate: 'expiration, expire, valable, jusqu au, validité, échéance, avant le',
-  itemDetail: 'réf, ean, code barre, pompe, no art, n art',
+  itemDetail: 'réf, ean, code barre, pompe, no art, n art, volume, prix unit, prix unitaire',
+  fuel: 'gazole, gasoil, sans plomb, sp, carburant',
 };

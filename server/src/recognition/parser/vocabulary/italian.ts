@@ -42,5 +42,6 @@ export const ITALIAN_VOCABULARY: Vocabulary = {
   greeting: 'benvenuti da, benvenuto da, grazie per aver scelto',
   date: 'data, del',
   otherDate: 'scadenza, scade, valido, fino al, entro',
-  itemDetail: 'cod, ean, erogatore',
+  itemDetail: 'cod, ean, erogatore, litri',
+  fuel: 'benzina, gasolio, diesel, senza piombo, gpl',
 };

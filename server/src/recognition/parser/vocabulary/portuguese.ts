@@ -47,5 +47,6 @@ export const PORTUGUESE_VOCABULARY: Vocabulary = {
   greeting: 'bem vindo ao, bem vindo à, bem vindos ao',
   date: 'data, emissão, data de emissão',
   otherDate: 'válido, validade, até, vencimento, expira',
-  itemDetail: 'ean, sku, bico',
+  itemDetail: 'ean, sku, bico, litros',
+  fuel: 'gasolina, gasóleo, etanol, diesel',
 };

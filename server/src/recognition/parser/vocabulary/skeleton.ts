@@ -52,3 +52,25 @@ export function splitWords(text: string): Word[] {
     end: match.index + match[0].length,
   }));
 }
+
+/** OCR splits and joins words freely, so phrases are compared without their spaces. */
+const MAX_PHRASE_WORD_COUNT = 6;
+
+interface Phrase extends Word {
+  wordCount: number;
+}
+
+/** Returns the runs of consecutive words from `firstIndex`, the longest first. */
+export function listPhrases(words: Word[], firstIndex: number): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (const { skeleton, end } of words.slice(firstIndex, firstIndex + MAX_PHRASE_WORD_COUNT)) {
+    const prefix = phrases[0]?.skeleton ?? '';
+    phrases.unshift({
+      skeleton: prefix + skeleton,
+      start: words[firstIndex]!.start,
+      end,
+      wordCount: phrases.length + 1,
+    });
+  }
+  return phrases;
+}

@@ -39,7 +39,7 @@ export const SPANISH_VOCABULARY: Vocabulary = {
     atendido por, mesa, comensales, ticket, factura, factura simplificada, boleta, hora, cif, nif, cuit,
     rfc, rut, nit, ruc, gracias, bienvenido, bienvenidos, cliente, consumidor final, responsable inscripto,
     ingresos brutos, horario, copia, original, sucursal, boleta electrónica, factura electrónica, compra,
-    venta`,
+    venta, transacción`,
   address: `calle, avenida, avda, av, plaza, paseo, carretera, ctra, colonia, col, polígono, carrer, local,
     domicilio, dirección`,
   legalForm: 'sa, sl, slu, sau, srl, sa de cv, de cv, sac, ltda, coop',
@@ -49,5 +49,6 @@ export const SPANISH_VOCABULARY: Vocabulary = {
   date: 'fecha, fecha de emisión, emisión',
   otherDate: `válido, válida, hasta, vence, vencimiento, vto, caducidad, caduca, inicio de actividades,
     inicio actividades, inicio act, inic act, resolución, vigencia`,
-  itemDetail: 'código, ean, sku, surtidor',
+  itemDetail: 'código, ean, sku, surtidor, litros',
+  fuel: 'gasolina, gasóleo, diésel, sin plomo, nafta, magna',
 };
