@@ -24,5 +24,7 @@ export async function captureScreen(page: Page, path: string, textScale: number)
       ? undefined
       : (document.activeElement as HTMLElement).blur(),
   );
+  // Playwright can scroll the document to reach a control, which a phone cannot do.
+  await page.evaluate(() => document.body.scrollTo(0, 0));
   await page.screenshot({ path });
 }

@@ -44,3 +44,9 @@ test('ignores a reply that arrives after the answer was closed', async () => {
 
   expect(screen.queryByTestId('answer-figure')).not.toBeOnTheScreen();
 });
+
+test('says that a figure covers a whole category', async () => {
+  await submitQuestion(async () => ({ ...TOTAL_QUERY, categories: ['groceries'] }));
+
+  expect(await screen.findByText('This covers all of Groceries.')).toBeOnTheScreen();
+});
