@@ -52,6 +52,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withoutPushEntitlement.ts',
     './plugins/withPaymentIntent.ts',
+    './plugins/withTranslatableWidgetStrings.ts',
     ['./plugins/withAsyncStorageSize.ts', { megabytes: 512 }],
     [
       'expo-camera',

@@ -1,6 +1,7 @@
 import { type Language, LANGUAGES } from '@tallyroll/common/languages';
 
 import { i18n } from '../src/i18n/i18n';
+import { name as widgetName } from '../src/widgets/widgetIdentity.json';
 
 const INTENT_STRING_NAMES = ['title', 'description', 'merchant', 'amount', 'card'] as const;
 
@@ -51,7 +52,19 @@ function createIosStrings(language: Language) {
   };
 }
 
-/** The text that the system shows for the app: permission prompts and the Shortcuts action. */
+/** The key is the resource name that react-native-android-widget gives the widget's description. */
+function createAndroidStrings(language: Language) {
+  return {
+    [`widget_${widgetName.toLowerCase()}_description`]: i18n.t('budget.widget.description', {
+      lng: language,
+    }),
+  };
+}
+
+/** The text that the system shows for the app: permission prompts, the Shortcuts action and the widget picker. */
 export const nativeLocales = Object.fromEntries(
-  LANGUAGES.map((language) => [language, { ios: createIosStrings(language) }]),
+  LANGUAGES.map((language) => [
+    language,
+    { ios: createIosStrings(language), android: createAndroidStrings(language) },
+  ]),
 );

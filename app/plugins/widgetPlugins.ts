@@ -1,8 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { i18n } from '../src/i18n/i18n';
 import { appName, name } from '../src/widgets/widgetIdentity.json';
 
-const DESCRIPTION = 'This month’s spending and what is left of your budget.';
+/** nativeLocales translates it for Android. The iOS extension has no string resources. */
+const DESCRIPTION = i18n.t('budget.widget.description');
 /** Android's shortest period. It bounds how long last month's total stays after midnight. */
 const ANDROID_UPDATE_PERIOD_MS = 30 * 60 * 1000;
 

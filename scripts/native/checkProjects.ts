@@ -22,6 +22,7 @@ const REQUIRED_CONTENTS: [path: string, pattern: RegExp][] = [
   [ANDROID_MANIFEST, /android\.appwidget\.provider/],
   [ANDROID_MANIFEST, /android:allowBackup="true"/],
   [ANDROID_MANIFEST, /RECORD_AUDIO" tools:node="remove"/],
+  ['android/app/src/main/res/values/strings.xml', /"widget_monthtotal_description"(?! translatable="false")/],
   ['android/gradle.properties', /^AsyncStorage_db_size_in_MB=\d+$/m],
   ...LANGUAGES.flatMap((language): [string, RegExp][] => [
     [
@@ -29,6 +30,7 @@ const REQUIRED_CONTENTS: [path: string, pattern: RegExp][] = [
       /^NSCameraUsageDescription = "[^"]+";$/m,
     ],
     [`ios/Tallyroll/Supporting/${language}.lproj/Localizable.strings`, /^logPayment\.title = "[^"]+";$/m],
+    [`android/app/src/main/res/values-b+${language}/strings.xml`, /"widget_monthtotal_description"/],
   ]),
 ];
 

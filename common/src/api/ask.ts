@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { categoryKeySchema } from '../categories';
 
 export const MAX_QUESTION_LENGTH = 300;
-export const MAX_PERIOD_UNIT_COUNT = 1000;
+const MAX_PERIOD_UNIT_COUNT = 1000;
 
 export const askRequestSchema = z.object({ question: z.string().trim().min(1).max(MAX_QUESTION_LENGTH) });
 

@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { getReceiptSaving } from '../ledger/spending';
 import { getBankDescription, type Transaction, type TransactionSource } from '../ledger/transaction';
 
-export const CSV_COLUMNS = [
+const CSV_COLUMNS = [
   'date',
   'merchant',
   'amount',

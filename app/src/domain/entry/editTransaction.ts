@@ -19,7 +19,7 @@ export function replaceReceipt(transaction: Transaction, receipt: ReceiptDetails
 }
 
 /** False once a linked source has supplied the amount, which may then differ from the printed total. */
-export function isAmountFromReceipt({ origins, receipt, currency }: Transaction): boolean {
+function isAmountFromReceipt({ origins, receipt, currency }: Transaction): boolean {
   return origins.length === 1 && receipt?.currency === currency;
 }
 

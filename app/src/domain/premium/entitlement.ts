@@ -1,16 +1,14 @@
-import { z } from 'zod';
-
 /** The user's latest subscription period, which may have ended. */
-export const entitlementSchema = z.object({
+export interface Entitlement {
   /** The signed App Store transaction, which the server verifies. */
-  token: z.string(),
-  planId: z.string(),
-  expiresAt: z.iso.datetime(),
-  isTrial: z.boolean(),
+  token: string;
+  planId: string;
+  /** An ISO 8601 instant. */
+  expiresAt: string;
+  isTrial: boolean;
   /** Null when the App Store has not reported it, as may happen offline. */
-  willRenew: z.boolean().nullable(),
-});
-export type Entitlement = z.infer<typeof entitlementSchema>;
+  willRenew: boolean | null;
+}
 
 /** Returns the milliseconds until `entitlement` expires, or 0 if it has expired or is null. */
 export function getRemainingMs(entitlement: Entitlement | null): number {

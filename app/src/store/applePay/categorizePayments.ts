@@ -5,7 +5,7 @@ import { categoryRequestsSettled, selectApplePay } from './applePaySlice';
 import { OTHER_CATEGORY_ID } from '../../domain/ledger/category';
 import { findTransaction } from '../../domain/ledger/ledger';
 import type { Transaction } from '../../domain/ledger/transaction';
-import { selectPurchaseCategorizer } from '../categories/selectCategorizer';
+import { selectPurchaseCategorizer } from '../categories/selectPurchaseCategorizer';
 import { changeLedger } from '../ledger/changeLedger';
 import { selectLedger } from '../ledger/ledgerReducer';
 import type { RootState } from '../rootReducer';

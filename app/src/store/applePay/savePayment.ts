@@ -8,7 +8,7 @@ import { findPurchaseMatch } from '../../domain/matching/findPurchaseMatch';
 import { linkTransactions } from '../../domain/matching/linkTransactions';
 import { cleanMerchantName } from '../../domain/merchants/cleanMerchantName';
 import { selectAccounts } from '../accounts/accountsSlice';
-import { selectPurchaseCategorizer } from '../categories/selectCategorizer';
+import { selectPurchaseCategorizer } from '../categories/selectPurchaseCategorizer';
 import { changeLedger } from '../ledger/changeLedger';
 import { selectLedger } from '../ledger/ledgerReducer';
 import type { AppThunk } from '../types';

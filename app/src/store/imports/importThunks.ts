@@ -13,7 +13,7 @@ import { type ChunkOptions, runInChunks } from '../../domain/runInChunks';
 import type { ParsedRow } from '../../domain/statements/types';
 import { selectAccounts } from '../accounts/accountsSlice';
 import { selectCategories } from '../categories/categoriesSlice';
-import { selectPurchaseCategorizer } from '../categories/selectCategorizer';
+import { selectPurchaseCategorizer } from '../categories/selectPurchaseCategorizer';
 import { changeLedger } from '../ledger/changeLedger';
 import { selectLedger } from '../ledger/ledgerReducer';
 import { selectRateTable } from '../rates/ratesSlice';

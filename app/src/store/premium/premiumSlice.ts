@@ -1,14 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
 
-import { type Entitlement, entitlementSchema, getRemainingMs } from '../../domain/premium/entitlement';
+import { type Entitlement, getRemainingMs } from '../../domain/premium/entitlement';
 
-export const premiumStateSchema = z.object({
-  entitlement: entitlementSchema.nullable(),
+export interface PremiumState {
+  entitlement: Entitlement | null;
   /** Whether `entitlement` was unexpired at the last check. */
-  isActive: z.boolean(),
-});
-export type PremiumState = z.infer<typeof premiumStateSchema>;
+  isActive: boolean;
+}
 
 const initialState: PremiumState = { entitlement: null, isActive: false };
 

@@ -4,7 +4,7 @@ import { FREE_SCANS_PER_MONTH } from '@tallyroll/common/api/quota';
 import { createReceiptDraft, type DraftContext } from '../../domain/receipts/receiptDraft';
 import { isScanActive, type ReceiptScan } from '../../domain/receipts/receiptScan';
 import { selectAccounts } from '../accounts/accountsSlice';
-import { selectPurchaseCategorizer } from '../categories/selectCategorizer';
+import { selectPurchaseCategorizer } from '../categories/selectPurchaseCategorizer';
 import { selectNameCorrections } from '../corrections/correctionsSlice';
 import { selectIsPremium } from '../premium/premiumSlice';
 import type { RootState } from '../rootReducer';

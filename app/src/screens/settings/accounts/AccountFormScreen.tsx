@@ -3,12 +3,9 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { AccountFields } from '../../../components/AccountFields';
-import { Button } from '../../../components/ui/Button';
 import { Card, ListCard } from '../../../components/ui/Card';
-import { StackHeader } from '../../../components/ui/Header';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Screen } from '../../../components/ui/Screen';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -17,8 +14,8 @@ import { type AccountFormValues, createAccountFormSchema } from '../../../schema
 import { accountSaved, defaultAccountChosen, selectAccounts } from '../../../store/accounts/accountsSlice';
 import { deleteAccount } from '../../../store/accounts/deleteAccount';
 import { selectBaseCurrency } from '../../../store/settings/settingsSlice';
+import { FormScreen } from '../FormScreen';
 import { useFinishForm } from '../useFinishForm';
-import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 export function AccountFormScreen({ route }: ScreenProps<'AccountForm'>) {
   const { t } = useTranslation();
@@ -53,22 +50,10 @@ export function AccountFormScreen({ route }: ScreenProps<'AccountForm'>) {
 
   const canDelete = account !== undefined && accounts.length > 1;
   return (
-    <Screen
-      header={
-        <StackHeader
-          title={t(route.params ? 'common.account' : 'settings.accounts.add')}
-          trailing={
-            canDelete && (
-              <IconButton
-                icon="trash-outline"
-                label={t('common.delete')}
-                onPress={() => setIsDeleting(true)}
-              />
-            )
-          }
-        />
-      }
-      footer={<Button label={t('common.save')} onPress={saveAccount} />}
+    <FormScreen
+      title={t(route.params ? 'common.account' : 'settings.accounts.add')}
+      onSave={saveAccount}
+      onDelete={canDelete ? () => setIsDeleting(true) : undefined}
     >
       <Card className="gap-3">
         <AccountFields control={control} />
@@ -90,6 +75,6 @@ export function AccountFormScreen({ route }: ScreenProps<'AccountForm'>) {
           onClose={() => setIsDeleting(false)}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

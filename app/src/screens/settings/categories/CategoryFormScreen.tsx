@@ -4,13 +4,12 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ColorGrid, IconGrid } from './AppearanceFields';
+import { DeleteCategorySheet } from './DeleteCategorySheet';
+import { ParentField } from './ParentField';
 import { CategoryTile } from '../../../components/CategoryTile';
-import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { StackHeader } from '../../../components/ui/Header';
 import type { IconName } from '../../../components/ui/Icon';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Screen } from '../../../components/ui/Screen';
 import { FormTextField } from '../../../components/ui/TextField';
 import { isProtectedCategory } from '../../../domain/ledger/category';
 import { useCategories } from '../../../hooks/useCategories';
@@ -24,10 +23,8 @@ import {
 } from '../../../schemas/categoryForm';
 import { categorySaved } from '../../../store/categories/categoriesSlice';
 import { deleteCategory } from '../../../store/categories/deleteCategory';
+import { FormScreen } from '../FormScreen';
 import { useFinishForm } from '../useFinishForm';
-import { ColorGrid, IconGrid } from './AppearanceFields';
-import { DeleteCategorySheet } from './DeleteCategorySheet';
-import { ParentField } from './ParentField';
 
 const NEW_CATEGORY: CategoryFormValues = { name: '', icon: 'cafe', color: 'brown', parentId: null };
 
@@ -63,22 +60,10 @@ export function CategoryFormScreen({ route }: ScreenProps<'CategoryForm'>) {
 
   const canDelete = category !== undefined && !isProtectedCategory(id);
   return (
-    <Screen
-      header={
-        <StackHeader
-          title={t(route.params ? 'common.category' : 'settings.categories.add')}
-          trailing={
-            canDelete && (
-              <IconButton
-                icon="trash-outline"
-                label={t('common.delete')}
-                onPress={() => setIsDeleting(true)}
-              />
-            )
-          }
-        />
-      }
-      footer={<Button label={t('common.save')} onPress={saveCategory} />}
+    <FormScreen
+      title={t(route.params ? 'common.category' : 'settings.categories.add')}
+      onSave={saveCategory}
+      onDelete={canDelete ? () => setIsDeleting(true) : undefined}
     >
       <Card className="gap-3">
         <View className="flex-row gap-3">
@@ -116,6 +101,6 @@ export function CategoryFormScreen({ route }: ScreenProps<'CategoryForm'>) {
           onClose={() => setIsDeleting(false)}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

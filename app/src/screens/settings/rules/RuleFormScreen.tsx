@@ -6,17 +6,14 @@ import { useRuleForm } from './useRuleForm';
 import { useRuleMatchCount } from './useRuleMatchCount';
 import { CategoryField } from '../../../components/pickers/PickerFields';
 import { Banner } from '../../../components/ui/Banner';
-import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { StackHeader } from '../../../components/ui/Header';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Screen } from '../../../components/ui/Screen';
 import { Section } from '../../../components/ui/Section';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { FormTextField } from '../../../components/ui/TextField';
 import { RULE_FIELDS } from '../../../domain/categorization/rule';
 import type { ScreenProps } from '../../../navigation/types';
 import { MAX_PATTERN_LENGTH } from '../../../schemas/ruleForm';
+import { FormScreen } from '../FormScreen';
 
 export function RuleFormScreen({ route }: ScreenProps<'RuleForm'>) {
   const { t } = useTranslation();
@@ -29,18 +26,10 @@ export function RuleFormScreen({ route }: ScreenProps<'RuleForm'>) {
   }));
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          title={t(route.params ? 'settings.rules.editTitle' : 'settings.rules.add')}
-          trailing={
-            route.params && (
-              <IconButton icon="trash-outline" label={t('common.delete')} onPress={deleteRule} />
-            )
-          }
-        />
-      }
-      footer={<Button label={t('common.save')} onPress={saveRule} />}
+    <FormScreen
+      title={t(route.params ? 'settings.rules.editTitle' : 'settings.rules.add')}
+      onSave={saveRule}
+      onDelete={route.params && deleteRule}
     >
       <Section title={t('settings.rules.condition')}>
         <Card className="gap-3">
@@ -77,6 +66,6 @@ export function RuleFormScreen({ route }: ScreenProps<'RuleForm'>) {
           />
         </Card>
       </Section>
-    </Screen>
+    </FormScreen>
   );
 }

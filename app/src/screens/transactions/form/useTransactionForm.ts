@@ -18,7 +18,7 @@ import {
   type TransactionFormOutput,
 } from '../../../schemas/transactionForm';
 import { selectAccounts } from '../../../store/accounts/accountsSlice';
-import { selectPurchaseCategorizer } from '../../../store/categories/selectCategorizer';
+import { selectPurchaseCategorizer } from '../../../store/categories/selectPurchaseCategorizer';
 import { selectLedger } from '../../../store/ledger/ledgerReducer';
 import { selectToday } from '../../../store/runtime/runtimeSlice';
 import { addEntry, updateTransaction } from '../../../store/transactions/transactionThunks';

@@ -6,11 +6,6 @@ import { INCOME_CATEGORY_ID } from '../../domain/ledger/category';
 import { selectCategoryCorrections } from '../corrections/correctionsSlice';
 import { selectRules } from '../rules/rulesSlice';
 
-export const selectCategorizer = createSelector(
-  [selectRules, selectCategoryCorrections, selectCategories],
-  createCategorizer,
-);
-
 /** Never answers Income, so a rule for the salary from a supermarket does not hide purchases made there. */
 export const selectPurchaseCategorizer = createSelector(
   [selectRules, selectCategoryCorrections, selectCategories],

@@ -1,3 +1,0 @@
-declare const widgetPlugins: [packageName: string, options: object][];
-
-export = widgetPlugins;
