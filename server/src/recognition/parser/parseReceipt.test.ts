@@ -97,6 +97,19 @@ describe('OCR errors', () => {
   });
 });
 
+describe('savings that equal each other', () => {
+  it('records the last one too, rather than taking it for their sum', () => {
+    const receipt = parseReceiptText([
+      'Oat milk | 2.49',
+      'You saved 0.50',
+      'Rye bread | 3.85',
+      'You saved 0.50',
+      'TOTAL | 6.34',
+    ]);
+    expect(formatItems(receipt)).toEqual(['Oat milk: 2.99 − 0.50 = 2.49', 'Rye bread: 4.35 − 0.50 = 3.85']);
+  });
+});
+
 describe('confidence', () => {
   it('flags no amount of a receipt that adds up', () => {
     const receipt = parseReceiptText([...ITEMS, 'TOTAL | 1?3.54']);

@@ -90,12 +90,12 @@ function findMisreadBrand(name: string, findBrand: BrandFinder): BrandMatch | un
 }
 
 function matchBrand(
-  { name, score, lineIndex }: NameCandidate,
+  { name, score, lineIndex, spansTwoLines }: NameCandidate,
   findBrand: BrandFinder,
   locale: ReceiptLocale,
 ): StoreCandidate[] {
   const brand = findBrand(name) ?? (score > 0 ? findMisreadBrand(name, findBrand) : undefined);
-  if (!brand) return [];
+  if (!brand || (spansTwoLines && brand.quality === 'partial')) return [];
   const [brandKey, nameKey] = [toSkeleton(brand.name), toSkeleton(name)];
   const isWeak =
     (brand.quality === 'partial' &&

@@ -12,6 +12,7 @@ export interface NameCandidate {
   /** 0 for clearly read letters; about 1 when some are probably wrong. */
   doubt: number;
   lineIndex: number;
+  spansTwoLines?: boolean;
 }
 
 /** The horizontal extent of the receipt's items and totals. Text outside it is background. */
@@ -199,6 +200,7 @@ export function listHeaderNames(
         doubt,
         lineIndex: line.index,
         name: `${name} ${next.name}`,
+        spansTwoLines: true,
         score: score + (isNameEnding(next.line) ? REWARDS.legalForm : -JOINED_NAME_PENALTY),
       });
     }

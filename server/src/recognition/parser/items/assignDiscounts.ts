@@ -80,8 +80,8 @@ function isSavingsSummary(
   const earlierSavings = sumAmounts(
     itemsAbove.map((other) => other.containedSaving + other.subtractedDiscount),
   );
-  if (amount === earlierSavings) return true;
   if (hasItemSavings || isPercentageOf(step, item.step.amount + amount)) return false;
+  if (amount === earlierSavings) return true;
   const isIndented = line.lefts[0]! > item.step.line.lefts[0]! + line.height / 2;
   return (
     (earlierSavings > 0 && amount > earlierSavings && item.reductionSteps.length > 0) ||

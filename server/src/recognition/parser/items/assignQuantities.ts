@@ -32,6 +32,17 @@ function matchQuantityLine(item: DraftItem, line: ReceiptLine, fractionLength: n
   return factors && toPricing(factors);
 }
 
+/** The item's own line can multiply to an amount that it does not print: a repaired one, or one before a saving. */
+function matchOwnMultiplication(
+  { step, pricing, containedSaving }: DraftItem,
+  fractionLength: number,
+): Pricing | undefined {
+  const multiplication = findPrintedMultiplication(step.line.numbers, fractionLength);
+  const isProduct =
+    multiplication && isProductOf(multiplication, step.amount + containedSaving, fractionLength);
+  return isProduct && !pricing?.discount ? toPricing(multiplication, containedSaving) : undefined;
+}
+
 /** Fuel receipts spread the volume and the price per litre over separate lines. */
 function matchScatteredFactors(
   item: DraftItem,
@@ -71,22 +82,17 @@ export function assignQuantities(
     usedLines.add(line);
     item.pricing = pricing!;
   }
-  for (const item of unpricedItems.filter(({ pricing }) => !pricing?.unitPrice)) {
-    const multiplication = findPrintedMultiplication(item.step.line.numbers, fractionLength);
-    const isOwnProduct =
-      multiplication &&
-      [0, item.containedSaving].some((saving) =>
-        isProductOf(multiplication, item.step.amount + saving, fractionLength),
-      );
+  for (const item of items) {
+    item.pricing = matchOwnMultiplication(item, fractionLength) ?? item.pricing;
+    if (item.pricing?.unitPrice) continue;
     const freeLines = ([1, -1] as const).flatMap((direction) =>
       listFreeLines(item, direction, lines, stepByLineIndex),
     );
-    item.pricing = isOwnProduct
-      ? toPricing(multiplication)
-      : (matchScatteredFactors(
-          item,
-          freeLines.filter((line) => !usedLines.has(line)),
-          fractionLength,
-        ) ?? item.pricing);
+    item.pricing =
+      matchScatteredFactors(
+        item,
+        freeLines.filter((line) => !usedLines.has(line)),
+        fractionLength,
+      ) ?? item.pricing;
   }
 }

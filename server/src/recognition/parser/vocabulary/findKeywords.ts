@@ -11,8 +11,10 @@ import type { KeywordKind } from './Vocabulary';
 const MIN_FOREIGN_LENGTH = 5;
 const MIN_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
+/** German joins the kind of street to its name: "Lindenweg". */
+const MIN_STREET_SUFFIX_LENGTH = 3;
 /** The kinds that occur inside compounds ("Treuerabatt") or joined to a neighbour ("TOTALEUR"). */
-const AFFIX_KINDS: KeywordKind[] = ['amountDue', 'total', 'subtotal', 'discount', 'deposit', 'address'];
+const AFFIX_KINDS: KeywordKind[] = ['amountDue', 'total', 'subtotal', 'discount', 'deposit'];
 
 export type KeywordFinder = (text: string) => KeywordMatch[];
 
@@ -36,6 +38,10 @@ function createKeywordFinder(languages: Language[]): KeywordFinder {
   const affixKeywords = longKeywords
     .filter((keyword) => AFFIX_KINDS.some((kind) => table.get(keyword)!.has(kind)))
     .sort((left, right) => right.length - left.length);
+
+  const streetSuffixes = [...table]
+    .filter(([keyword, kinds]) => keyword.length >= MIN_STREET_SUFFIX_LENGTH && kinds.has('address'))
+    .map(([keyword]) => keyword);
 
   const findExactKinds = (skeleton: string) =>
     table.get(skeleton) ??
@@ -69,9 +75,9 @@ function createKeywordFinder(languages: Language[]): KeywordFinder {
     const shortTotal =
       words.length === 1 && shortTotalKeywords.find((keyword) => distance(keyword, word.skeleton) === 1);
     if (shortTotal) return { ...word, skeleton: shortTotal, kinds: table.get(shortTotal)!, isExact: false };
-    const affix = affixKeywords.find(
-      (keyword) => word.skeleton.startsWith(keyword) || word.skeleton.endsWith(keyword),
-    );
+    const affix =
+      affixKeywords.find((keyword) => word.skeleton.startsWith(keyword) || word.skeleton.endsWith(keyword)) ??
+      streetSuffixes.find((keyword) => word.skeleton.endsWith(keyword));
     return affix ? { ...word, skeleton: affix, kinds: table.get(affix)!, isExact: false } : undefined;
   }
 

@@ -44,7 +44,7 @@ export const GERMAN_VOCABULARY: Vocabulary = {
   address: 'strasse, str, platz, allee, weg, gasse, ring, damm, chaussee',
   legalForm: 'gmbh, ag, kg, ohg, gbr, mbh, genossenschaft',
   business: `markt, supermarkt, apotheke, bäckerei, metzgerei, tankstelle, gasthaus, gasthof, restaurant,
-    hotel, café, imbiss, buchhandlung, brauhaus, konditorei`,
+    hotel, café, imbiss, buchhandlung, brauhaus, konditorei, bar`,
   greeting: 'willkommen bei, willkommen im, ihren einkauf bei, ihren besuch bei',
   date: 'datum, einkauf am, rechnungsdatum, belegdatum',
   otherDate: 'gültig, bis, ablauf, verfall, fällig, mhd, anreise',
