@@ -17,7 +17,7 @@ const GROUP_SIZE = 3;
 const AMOUNT_PATTERN = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,][-–]{1,2})?(\D*)$/;
 const ABBREVIATION_END_PATTERN = /[a-zа-я/]$/i;
 const MINUS_PATTERN = /[-\u2010-\u2015\u2212]/;
-const SIGN_CHARACTER_PATTERN = /[-+()\u2010-\u2015\u2212\u200e\u200f\s]+/;
+const SIGN_CHARACTER_PATTERN = /[-+()\u2010-\u2015\u2212\u200e\u200f\u202a-\u202e\s]+/;
 const SPACE_GROUP_SEPARATOR_PATTERN = /['’\s]/g;
 const SIGN_BY_MARK = new Map<string, -1 | 1>([
   ...['d', 'dr', 'db', 's', 'od'].map((mark) => [mark, -1] as const),
@@ -47,7 +47,9 @@ export function splitAmountText(text: string): AmountTextParts | null {
     else if (findCurrencyCandidates(word).length === 0) return null;
     else if (word.length > parts.currencySymbol.length) parts.currencySymbol = word;
   }
-  if (MINUS_PATTERN.test(affixes) || (prefix.includes('(') && match[3]!.includes(')'))) parts.sign = -1;
+  // An export that negates by prepending a minus writes a credit as "--12.00".
+  if (prefix === '--') parts.sign = 1;
+  else if (MINUS_PATTERN.test(affixes) || (prefix.includes('(') && match[3]!.includes(')'))) parts.sign = -1;
   else if (affixes.includes('+')) parts.sign = 1;
   return parts;
 }

@@ -19,7 +19,8 @@ const SYMBOL_TABLE: readonly (readonly [symbols: string, currencies: string])[] 
   ['peso pesos', 'MXN ARS CLP COP UYU DOP'],
   ['r$ reais', 'BRL'],
   ['s/ soles', 'PEN'],
-  ['£ £gb sterling', 'GBP'],
+  // "Â£" is a pound sign that was encoded as UTF-8 twice.
+  ['£ Â£ £gb sterling', 'GBP'],
   ['₴ грн гривня гривні гривень гривна гривны гривен hryvnia', 'UAH'],
   ['₽ р руб рубль рубля рубли рублей рублях rur', 'RUB'],
   ['fr sfr franken', 'CHF'],

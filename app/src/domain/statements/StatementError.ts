@@ -7,6 +7,7 @@ export type StatementErrorCode =
   | 'passwordProtected'
   | 'corruptWorkbook'
   | 'workbookTooLarge'
+  | 'datesWithoutYear'
   | 'noTransactions';
 
 /** A file that cannot be imported. The app translates `code`; `message` is for logs and the command line. */

@@ -5,39 +5,23 @@ import {
 } from '@tallyroll/common/amountText';
 import { getCurrencyExponent } from '@tallyroll/common/currencies';
 
-import { isTransactionLike } from './detection/cellShapes';
 import { type AmountColumns, detectAmountColumns } from './detection/detectAmountColumns';
 import { detectCurrency, detectCurrencyColumns } from './detection/detectCurrency';
 import { detectDateColumns, detectDateOrder } from './detection/detectDates';
 import { detectDirectionColumn, detectSpendingPositive } from './detection/detectSign';
 import { detectTextColumns } from './detection/detectTextColumns';
-import { findHeader, getHeaderSignature, type Header, isHeaderRow } from './detection/findHeader';
+import { findHeader, getHeaderSignature } from './detection/findHeader';
 import { type ColumnProfile, profileColumns } from './detection/profileColumns';
+import { sampleTransactions } from './detection/sampleTransactions';
 import { findMostCommon } from './detection/statistics';
 import { toKeywordText } from './keywords';
 import { COLUMN_ROLES } from './mappingSchema';
-import { isBalanceDescription } from './parsing/isBalanceDescription';
 import { hasSummaryKeyword } from './parsing/rowKeywords';
-import { sampleRows } from './sampleRows';
-import { StatementError } from './StatementError';
 import { type ColumnRole, type StatementLayout, type StatementMapping, type StatementTable } from './types';
 
 /** How many rows around the transactions are searched for the currency. */
 const MAX_TITLE_ROW_COUNT = 30;
 const MAX_FOOTER_ROW_COUNT = 5;
-
-/** Samples the rows under `header`, up to a different header, without title, balance and footer rows. */
-function sampleTransactions(rows: readonly string[][], header: Header | null): string[][] {
-  const sample = sampleRows(rows, header ? header.rowIndex + header.rowCount : 0);
-  const signature = header && getHeaderSignature(header.names);
-  const transactions: string[][] = [];
-  for (const cells of sample) {
-    if (isTransactionLike(cells)) {
-      if (!cells.some(isBalanceDescription)) transactions.push(cells);
-    } else if (header && isHeaderRow(cells) && getHeaderSignature(cells) !== signature) break;
-  }
-  return transactions.length > 0 ? transactions : sample;
-}
 
 function findFirstDatedRow(rows: readonly string[][], dateColumn: ColumnProfile | undefined): number {
   if (!dateColumn) return 0;
@@ -78,9 +62,6 @@ export function detectLayout(
 ): StatementLayout {
   const header = findHeader(rows);
   const sample = sampleTransactions(rows, header);
-  if (!sample.some((cells) => cells.filter((cell) => /\d/.test(cell)).length >= 2)) {
-    throw new StatementError('noTransactions', 'No row of the file has both a date and an amount');
-  }
   const columnNames = header?.names ?? [];
   const columnCount = Math.max(columnNames.length, ...sample.map((cells) => cells.length));
   const profiles = profileColumns(sample, columnNames, columnCount);
@@ -89,7 +70,7 @@ export function detectLayout(
   const otherColumns = profiles.filter((profile) => !dateColumns.includes(profile));
   const amountColumns = detectAmountColumns(otherColumns);
   const currencyColumns = detectCurrencyColumns(otherColumns, amountColumns);
-  const direction = detectDirectionColumn(otherColumns, sample, amountColumns.amount);
+  const direction = detectDirectionColumn(otherColumns, sample, amountColumns);
   const assignedColumns = [...Object.values(amountColumns), ...Object.values(currencyColumns), direction];
   const { descriptionColumns, partyColumns, ...textColumns } = detectTextColumns(
     otherColumns.filter((profile) => !assignedColumns.includes(profile)),
@@ -116,9 +97,8 @@ export function detectLayout(
     dateIndexes,
     date?.filledTexts ?? [],
   );
-  const signTextColumns = profiles.filter(
-    (profile) => descriptionColumns.includes(profile.index) || profile === textColumns.category,
-  );
+  const signTextColumns = descriptionColumns.map((index) => profiles[index]!);
+  if (textColumns.category) signTextColumns.push(textColumns.category);
 
   return {
     headerRowIndex: header?.rowIndex ?? null,

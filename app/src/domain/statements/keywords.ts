@@ -28,13 +28,14 @@ export function splitPhrases(phrases: string): string[] {
 
 /**
  * Compiles comma-separated phrases that match whole words in any letter case, with or without accents.
- * "*" stands for any letters of one word, "^" for the start of the text and "$" for its end.
+ * "*" stands for any letters of one word, "#" for a number, "^" for the start of the text and "$" for its end.
  */
 export function compileKeywords(phrases: string): RegExp {
   const alternatives = splitPhrases(foldSpelling(phrases)).map((phrase) => {
     const start = phrase.startsWith('^') ? '^ ' : phrase.startsWith('*') ? '' : ' ';
     const end = phrase.endsWith('$') ? ' $' : phrase.endsWith('*') ? '' : ' ';
-    return start + phrase.replace(/^[*^]|[*$]$/g, '').replaceAll('*', '[^ ]*') + end;
+    const words = phrase.replace(/^[*^]|[*$]$/g, '');
+    return start + words.replaceAll('*', '[^ ]*').replaceAll('#', '\\d+') + end;
   });
   return new RegExp(alternatives.join('|'));
 }

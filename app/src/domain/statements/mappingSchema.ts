@@ -8,7 +8,7 @@ export const COLUMN_ROLES = [
   'amount',
   'debit',
   'credit',
-  /** A debit/credit mark beside an unsigned amount. */
+  /** A debit/credit mark or a running balance, beside an unsigned amount. */
   'direction',
   'currency',
   'originalAmount',

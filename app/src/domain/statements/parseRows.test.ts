@@ -13,7 +13,7 @@ describe('unparseable rows', () => {
     [';Diner;-5,00', 'missingDate', ''],
     ['15.03.2025;Diner;five', 'invalidAmount', 'five'],
     ['15.03.2025;Diner;—', 'missingAmount', ''],
-    ['15.03.2025;Diner;Salem;-5,00', 'invalidAmount', 'Salem'],
+    ['15.03.2025;Diner;-5,00x;95,00', 'invalidAmount', '-5,00x'],
   ])('lists %s as %s', (line, reason, offendingCell) => {
     expect(parseLines(line, FIRST_ROW).unparseableRows).toEqual([
       { lineNumber: 3, cells: line.split(';'), reason, offendingCell },

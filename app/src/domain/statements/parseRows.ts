@@ -1,11 +1,24 @@
+import { sumAmounts } from '@tallyroll/common/money';
+
 import type { ChunkedTask } from '../runInChunks';
 import { isTransactionLike } from './detection/cellShapes';
 import { getHeaderSignature, isHeaderRow } from './detection/findHeader';
 import { detectLayout } from './detectLayout';
+import { toKeywordText } from './keywords';
 import { createCashWithdrawalMarker } from './parsing/cashWithdrawals';
 import { appendDescription, createRowParser } from './parsing/createRowParser';
+import { replaceBalancesWithMarks } from './parsing/replaceBalancesWithMarks';
+import { hasSummaryKeyword } from './parsing/rowKeywords';
 import { sampleRows } from './sampleRows';
-import type { ParsedStatement, SkippedRow, SkipReason, StatementLayout, StatementTable } from './types';
+import type {
+  ParsedRow,
+  ParsedStatement,
+  SkippedRow,
+  SkipReason,
+  StatementLayout,
+  StatementTable,
+  UnparseableRow,
+} from './types';
 
 const CHUNK_ROW_COUNT = 500;
 const PARSED_PROGRESS = 0.85;
@@ -37,10 +50,18 @@ function isContinuation(cells: readonly string[], { mapping }: StatementLayout):
 
 /** Headerless exports state the balance in a first or last row that is shorter and names only the account. */
 function isUnlabelledBalance({ rows }: StatementTable, rowIndex: number, description: string): boolean {
-  if (rowIndex !== 0 && rowIndex !== rows.length - 1) return false;
   const innerRow = rows[rowIndex === 0 ? 1 : rowIndex - 1];
   return (
     innerRow !== undefined && rows[rowIndex]!.length < innerRow.length && !/[^\d\s]{3}/.test(description)
+  );
+}
+
+/** "Total" is also a shop, so a dated row of that name is a total only if it is the sum of the rows above. */
+function isTotalOf(rows: readonly ParsedRow[], { description, amount }: ParsedRow): boolean {
+  return (
+    rows.length > 1 &&
+    hasSummaryKeyword(toKeywordText(description)) &&
+    amount === sumAmounts(rows.map((row) => row.amount))
   );
 }
 
@@ -50,7 +71,8 @@ export function* parseRows(
   layout: StatementLayout,
   accountCurrency: string,
 ): ChunkedTask<ParsedStatement> {
-  const { rows, lineNumbers } = table;
+  const { lineNumbers } = table;
+  const rows = replaceBalancesWithMarks(table.rows, layout);
   const statement: ParsedStatement = { rows: [], unparseableRows: [], skippedRows: [] };
   let parseRow = createRowParser(layout, sampleRows(rows, layout.firstDataRowIndex), accountCurrency);
   const parserBySignature = new Map([[layout.headerSignature, parseRow]]);
@@ -93,17 +115,29 @@ export function* parseRows(
     return 'continuation';
   }
 
+  function addRejectedRow(row: SkippedRow | UnparseableRow, rowIndex: number): void {
+    if ('offendingCell' in row) {
+      statement.unparseableRows.push(row);
+      previousRowIndex = -Infinity;
+    } else statement.skippedRows.push({ ...row, reason: handleSkippedRow(row, rowIndex) });
+  }
+
+  function isSummaryRow(row: ParsedRow, rowIndex: number): boolean {
+    const isHeaderless = layout.headerRowIndex === null;
+    return (
+      (isHeaderless && isUnlabelledBalance(table, rowIndex, row.description)) ||
+      isTotalOf(statement.rows, row)
+    );
+  }
+
   for (let rowIndex = layout.firstDataRowIndex; rowIndex < rows.length; rowIndex++) {
     if (rowIndex % CHUNK_ROW_COUNT === 0) yield (PARSED_PROGRESS * rowIndex) / rows.length;
     const cells = rows[rowIndex]!;
     const lineNumber = lineNumbers[rowIndex]!;
-    const { row, unparseableRow, skippedRow } = parseRow(cells, lineNumber);
-    if (skippedRow) {
-      statement.skippedRows.push({ ...skippedRow, reason: handleSkippedRow(skippedRow, rowIndex) });
-    } else if (unparseableRow) {
-      statement.unparseableRows.push(unparseableRow);
-      previousRowIndex = -Infinity;
-    } else if (layout.headerRowIndex === null && isUnlabelledBalance(table, rowIndex, row.description)) {
+    const row = parseRow(cells, lineNumber);
+    const isEdgeRow = rowIndex === 0 || rowIndex === rows.length - 1;
+    if ('reason' in row) addRejectedRow(row, rowIndex);
+    else if (isEdgeRow && isSummaryRow(row, rowIndex)) {
       statement.skippedRows.push({ lineNumber, cells, reason: 'balance' });
     } else {
       statement.rows.push(row);

@@ -55,6 +55,11 @@ describe('text encodings', () => {
     expect(await readRows(bytes)).toEqual(['2025-03-14 -2.00 Café']);
   });
 
+  it('reads characters that straddle the chunks of a large file', async () => {
+    const csv = `${HEADER}\n${'2025-03-14,Крамниця,-1.00\n'.repeat(5000)}`;
+    expect(new Set(await readRows(encode(csv)))).toEqual(new Set(['2025-03-14 -1.00 Крамниця']));
+  });
+
   it('reads the euro sign of windows-1252', async () => {
     const bytes = encode('Datum;Empfänger;Betrag\n14.03.2025;Bäckerei;-6,80 €', 'windows-1252');
     expect(await readRows(bytes)).toEqual(['2025-03-14 -6.80 EUR Bäckerei']);
@@ -135,6 +140,10 @@ describe('files that cannot be imported', () => {
   it('refuses a file of blank lines', () => expectError(encode(' \r\n;;\r\n;;\r\n'), 'emptyFile'));
 
   it('refuses a PDF document', () => expectError(encode('%PDF-1.7\n1 0 obj'), 'pdfFile'));
+
+  it('refuses a web page', () => expectError(encode('<html><table><tr><td>1</table>'), 'unsupportedFormat'));
+
+  it('refuses UTF-16BE text', () => expectError(encode(`\ufeff${HEADER}`, 'utf-16be'), 'unsupportedFormat'));
 
   it('refuses an image', () => expectError(readFileSync('app/assets/logo.png'), 'unsupportedFormat'));
 

@@ -17,6 +17,7 @@ const ADVICE_BY_ERROR = {
   pdfFile: 'exportCsv',
   unsupportedFormat: 'exportCsv',
   passwordProtected: 'removePassword',
+  datesWithoutYear: 'addYear',
   noTransactions: 'checkPeriod',
 } as const satisfies Record<FileErrorCode, string>;
 

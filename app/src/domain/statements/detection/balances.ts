@@ -1,4 +1,5 @@
 import type { ColumnProfile } from './profileColumns';
+import { countMatches, findBest } from './statistics';
 
 const TOLERANCE = 0.005;
 
@@ -21,6 +22,16 @@ export function countBalanceSteps(amounts: Values, balances: Values): number {
     if (Math.abs(change + (amounts[index - 1] ?? 0)) < TOLERANCE) newestFirstCount++;
   }
   return Math.max(oldestFirstCount, newestFirstCount);
+}
+
+/** Returns for each unsigned amount whether the balance rose (1) or fell (-1) by it, or 0 if neither. */
+export function findBalanceSigns(amounts: Values, balances: Values): number[] {
+  const findSigns = (earlierRowOffset: number) =>
+    amounts.map((amount, index) => {
+      const change = (balances[index] ?? NaN) - (balances[index + earlierRowOffset] ?? NaN);
+      return Math.abs(Math.abs(change) - (amount ?? NaN)) < TOLERANCE ? Math.sign(change) : 0;
+    });
+  return findBest([findSigns(-1), findSigns(1)], (signs) => countMatches(signs, Boolean))!;
 }
 
 export function negateValues(values: Values): Values {

@@ -1,8 +1,10 @@
+import { toKeywordText } from '../keywords';
 import { countBalanceSteps, getValues, negateValues, subtractMagnitudes } from './balances';
 import { findCurrencySymbols } from './findCurrencySymbols';
 import { classifyNumberHeader } from './headerKeywords';
 import type { ColumnProfile } from './profileColumns';
 import { countMatches, findBest } from './statistics';
+import { hasCreditKeyword } from '../parsing/rowKeywords';
 
 const AMOUNT_KINDS = ['accountAmount', 'amountBeforeFee', 'amount', 'transactionAmount'] as const;
 
@@ -46,22 +48,41 @@ function isBalanceOf(balance: ColumnProfile, amount: ColumnProfile): boolean {
   return stepCount > 0 && stepCount >= (Math.min(countNonZero(amount), MAX_EXPECTED_STEP_COUNT) - 1) / 2;
 }
 
+/** The first evidence that tells the columns apart decides: the balance, the descriptions, then the signs. */
 function orderDebitAndCredit(
   left: ColumnProfile,
   right: ColumnProfile,
+  profiles: readonly ColumnProfile[],
   balance?: ColumnProfile,
 ): AmountColumns {
-  const leftIsCredit =
-    hasNegativeAmount(left) !== hasNegativeAmount(right)
-      ? hasNegativeAmount(right) && countNonZero(right) >= countNonZero(left)
-      : balance !== undefined &&
-        countBalanceSteps(subtractMagnitudes(getValues(left), getValues(right)), getValues(balance)) >
-          countBalanceSteps(subtractMagnitudes(getValues(right), getValues(left)), getValues(balance));
-  return leftIsCredit ? { debit: right, credit: left, balance } : { debit: left, credit: right, balance };
+  const balances = balance ? getValues(balance) : [];
+  const countSteps = (credit: ColumnProfile, debit: ColumnProfile) =>
+    countBalanceSteps(
+      subtractMagnitudes(
+        getValues(credit).map((value) => Math.abs(value ?? 0)),
+        getValues(debit),
+      ),
+      balances,
+    );
+  const getCreditShare = (column: ColumnProfile) => {
+    const creditRows = column.amounts.filter(
+      (amount, rowIndex) =>
+        amount?.value && profiles.some(({ texts }) => hasCreditKeyword(toKeywordText(texts[rowIndex]!))),
+    );
+    return Math.round(creditRows.length / (countNonZero(column) || 1));
+  };
+  const leftCreditScore =
+    countSteps(left, right) - countSteps(right, left) ||
+    getCreditShare(left) - getCreditShare(right) ||
+    Number(hasNegativeAmount(right) && !hasNegativeAmount(left) && countNonZero(right) >= countNonZero(left));
+  return leftCreditScore > 0
+    ? { debit: right, credit: left, balance }
+    : { debit: left, credit: right, balance };
 }
 
 /** For columns whose names say nothing: a running balance, a debit and credit pair, or the likeliest amount. */
 function detectByValues(
+  profiles: readonly ColumnProfile[],
   unnamedColumns: readonly ColumnProfile[],
   namedBalance?: ColumnProfile,
 ): AmountColumns {
@@ -77,7 +98,13 @@ function detectByValues(
     const next = amountCandidates[index + 1];
     return next?.index === column.index + 1 && areExclusive(column, next);
   });
-  if (left) return orderDebitAndCredit(left, amountCandidates[amountCandidates.indexOf(left) + 1]!, balance);
+  if (left)
+    return orderDebitAndCredit(
+      left,
+      amountCandidates[amountCandidates.indexOf(left) + 1]!,
+      profiles,
+      balance,
+    );
 
   const confirmedAmount = balance && amountCandidates.find((column) => isBalanceOf(balance, column));
   const amount =
@@ -95,7 +122,11 @@ function detectByValues(
 }
 
 /** The balance shows whether the amount includes the fee. Without one, a fee beside the amount is separate. */
-function isSeparateFee(fee: ColumnProfile, { amount, balance }: AmountColumns): boolean {
+function isSeparateFee(
+  fee: ColumnProfile,
+  { amount, balance }: AmountColumns,
+  profiles: readonly ColumnProfile[],
+): boolean {
   if (!amount) return false;
   const amountKind = classifyNumberHeader(amount.headerText);
   if (amountKind === 'amountBeforeFee') return true;
@@ -105,7 +136,8 @@ function isSeparateFee(fee: ColumnProfile, { amount, balance }: AmountColumns): 
     const includedCount = countBalanceSteps(values, getValues(balance));
     if (separateCount !== includedCount) return separateCount > includedCount;
   }
-  return amountKind !== 'accountAmount' && fee.index === amount.index + 1;
+  const feeOffset = precedesOneCurrency(amount, profiles) ? 2 : 1;
+  return amountKind !== 'accountAmount' && fee.index === amount.index + feeOffset;
 }
 
 /** Merchant category codes under another name, such as a "transaction type" of 5411. */
@@ -118,9 +150,16 @@ function namesCurrency({ name }: ColumnProfile): boolean {
   return findCurrencySymbols(name).length > 0;
 }
 
+/** The currency beside an original amount varies; that beside the account's amount does not. */
+function precedesOneCurrency(column: ColumnProfile, profiles: readonly ColumnProfile[]): boolean {
+  const nextColumn = profiles.find(({ index }) => index === column.index + 1);
+  return nextColumn?.shape === 'currency' && new Set(nextColumn.texts).size === 1;
+}
+
 /** `columns` are ordered by the rank of their names. Among equal names, the fullest that moves the balance wins. */
 function chooseAmountColumn(
   columns: readonly ColumnProfile[],
+  profiles: readonly ColumnProfile[],
   balance?: ColumnProfile,
 ): ColumnProfile | undefined {
   const fullestCount = Math.max(...columns.map(countNonZero));
@@ -131,19 +170,18 @@ function chooseAmountColumn(
     (column) =>
       countNonZero(column) +
       (balance ? countBalanceSteps(getValues(column), getValues(balance)) : 0) +
-      Number(namesCurrency(column)) / 2,
+      Number(namesCurrency(column)) / 2 +
+      Number(precedesOneCurrency(column, profiles)) / 4,
   );
 }
 
 /** Finds the other half of a debit and credit pair of which only `column` has a known name. */
-function findCounterpart(column: ColumnProfile | undefined, unnamedColumns: readonly ColumnProfile[]) {
+function findCounterpart(column: ColumnProfile | undefined, candidates: readonly ColumnProfile[]) {
   return (
     column &&
-    unnamedColumns.find(
+    candidates.find(
       (other) =>
-        Math.abs(other.index - column.index) === 1 &&
-        countMoneyLike(other) > 0 &&
-        areExclusive(column, other),
+        Math.abs(other.index - column.index) === 1 && countNonZero(other) > 0 && areExclusive(column, other),
     )
   );
 }
@@ -169,13 +207,15 @@ export function detectAmountColumns(profiles: readonly ColumnProfile[]): AmountC
   const original = findFullest('original');
 
   function detectMainColumns(): AmountColumns {
-    const amount = chooseAmountColumn(namedAmounts, balance);
-    const debit = findFullest('debit') ?? findCounterpart(findFullest('credit'), unnamedColumns);
-    const credit = findFullest('credit') ?? findCounterpart(debit, unnamedColumns);
+    const amount = chooseAmountColumn(namedAmounts, profiles, balance);
+    // "Cheques and other payments" is named like a cheque number.
+    const candidates = [...unnamedColumns, ...findColumns('ignored').filter(countMoneyLike)];
+    const debit = findFullest('debit') ?? findCounterpart(findFullest('credit'), candidates);
+    const credit = findFullest('credit') ?? findCounterpart(debit, candidates);
     const pairCount = (debit ? countNonZero(debit) : 0) + (credit ? countNonZero(credit) : 0);
     if (amount && (pairCount === 0 || prefersSingleAmount(amount, pairCount))) return { amount, balance };
     if (pairCount > 0) return { debit, credit, balance };
-    const detected = detectByValues(unnamedColumns, balance);
+    const detected = detectByValues(profiles, unnamedColumns, balance);
     if (detected.amount || detected.debit) return detected;
     return {
       amount: original ?? findBest(findColumns('ignored').filter(countMoneyLike), countMoneyLike),
@@ -185,15 +225,17 @@ export function detectAmountColumns(profiles: readonly ColumnProfile[]): AmountC
 
   const mainColumns = detectMainColumns();
   const { amount } = mainColumns;
-  // Beside "Amount (EUR)", a plain "Amount" is in the currency of the purchase.
-  const plainAmounts = amount && namesCurrency(amount) ? namedAmounts : [];
+  // Beside "Amount (EUR)" or the account's own "Amount", a plain "Amount" is in the currency of the purchase.
+  const plainAmounts = namedAmounts.filter(
+    ({ name }) => amount && (namesCurrency(amount) || name === amount.name),
+  );
   const fee = findFullest('fee');
   return {
     ...mainColumns,
     originalAmount: [original, ...findColumns('transactionAmount'), ...plainAmounts].find(
       (column) => column && column !== amount,
     ),
-    fee: fee && isSeparateFee(fee, mainColumns) ? fee : undefined,
+    fee: fee && isSeparateFee(fee, mainColumns, profiles) ? fee : undefined,
     mcc: findFullest('mcc') ?? columns.find(holdsMerchantCodes),
   };
 }

@@ -80,7 +80,8 @@ export function detectDateOrder(
   const endIndex = isOrderIrrelevant ? Math.min(rows.length, startIndex + sampleCells.length) : rows.length;
   for (let rowIndex = startIndex; rowIndex < endIndex; rowIndex++) {
     for (const columnIndex of columnIndexes) {
-      const text = rows[rowIndex]![columnIndex] ?? '';
+      // A label such as "Pending" can precede the date.
+      const text = (rows[rowIndex]![columnIndex] ?? '').replace(/^\D+(?=\d+\/)/, '');
       const dayFirstDate = readDayFirst(text);
       const monthFirstDate = readMonthFirst(text);
       if (dayFirstDate === monthFirstDate) continue;

@@ -1,17 +1,23 @@
 import { suggestMerchantCategory } from '@tallyroll/common/categorization/suggestMerchantCategory';
 
 import { toKeywordText } from '../keywords';
-import { countBalanceSteps, getValues, negateValues } from './balances';
+import { countBalanceSteps, findBalanceSigns, getValues, negateValues } from './balances';
 import { type AmountColumns, hasNegativeAmount } from './detectAmountColumns';
 import { classifyTextHeader, isBankAccountHeader, isCardHeader, isDirectionHeader } from './headerKeywords';
 import type { ColumnProfile } from './profileColumns';
 import { countMatches } from './statistics';
 import { readDirection } from '../parsing/createAmountReader';
-import { hasCreditKeyword, hasPurchaseKeyword, hasTransferKeyword } from '../parsing/rowKeywords';
+import {
+  hasCardPaymentKeyword,
+  hasCreditKeyword,
+  hasPurchaseKeyword,
+  hasTransferKeyword,
+} from '../parsing/rowKeywords';
 
 const MIN_MARKED_SHARE = 0.7;
 const MAX_DIRECTION_VALUE_COUNT = 12;
 const MAX_MARK_WORD_COUNT = 2;
+const MAX_LABEL_WORD_COUNT = 4;
 const DESCRIPTION_KINDS = new Set<string | undefined>(['party', 'payee', 'payer', 'description']);
 /** With this many negative amounts, and more than positive ones, a file needs no further evidence. */
 const DECISIVE_NEGATIVE_COUNT = 10;
@@ -19,21 +25,19 @@ const DECISIVE_NEGATIVE_COUNT = 10;
 const UNEXPLAINED_POSITIVE_SCORE = 0.25;
 const MIN_SPENDING_POSITIVE_SCORE = 0.5;
 
-/** Finds the debit/credit marks of an unsigned amount column. `rawRows` keep the "-" that cleaning removes. */
-export function detectDirectionColumn(
+/** Finds a column of debit/credit marks. `rawRows` keep the "-" that cleaning removes. */
+function findMarkColumn(
   profiles: readonly ColumnProfile[],
   rawRows: readonly string[][],
-  amount: ColumnProfile | undefined,
+  amount: ColumnProfile,
 ): ColumnProfile | undefined {
-  if (!amount || hasNegativeAmount(amount)) return undefined;
   return profiles.find(({ index, shape, headerText }) => {
     if ((shape !== 'text' && shape !== 'empty') || DESCRIPTION_KINDS.has(classifyTextHeader(headerText)))
       return false;
     const cells = rawRows.map((row) => row[index]?.trim() ?? '').filter(Boolean);
     if (cells.length === 0 || new Set(cells).size > MAX_DIRECTION_VALUE_COUNT) return false;
-    const directions = cells.map((cell) =>
-      cell.split(' ').length > MAX_MARK_WORD_COUNT ? 0 : readDirection(cell),
-    );
+    const maxWordCount = isDirectionHeader(headerText) ? MAX_LABEL_WORD_COUNT : MAX_MARK_WORD_COUNT;
+    const directions = cells.map((cell) => (cell.split(' ').length > maxWordCount ? 0 : readDirection(cell)));
     const markedShare = countMatches(directions, Boolean) / cells.length;
     if (directions.includes(1) && directions.includes(-1)) return markedShare >= MIN_MARKED_SHARE;
     if (markedShare < 1) return false;
@@ -42,11 +46,25 @@ export function detectDirectionColumn(
   });
 }
 
-/** Scores one row: above 0 if it suggests that spending is positive, below 0 if it suggests the opposite. */
+/** Finds what gives unsigned amounts their sign: debit/credit marks, or a balance that both rises and falls. */
+export function detectDirectionColumn(
+  profiles: readonly ColumnProfile[],
+  rawRows: readonly string[][],
+  { amount, balance }: AmountColumns,
+): ColumnProfile | undefined {
+  if (!amount || hasNegativeAmount(amount)) return undefined;
+  const markColumn = findMarkColumn(profiles, rawRows, amount);
+  if (markColumn || !balance || amount.amounts.some((cell) => cell?.sign)) return markColumn;
+  const signs = findBalanceSigns(getValues(amount), getValues(balance));
+  return signs.includes(1) && signs.includes(-1) ? balance : undefined;
+}
+
+/** Scores one row, whose `texts` start with the payee: above 0 if it suggests that spending is positive, below 0 if it suggests the opposite. */
 function scoreRow(value: number, texts: readonly string[], hasMerchantCode: boolean): number {
   const sign = Math.sign(value);
   const keywordTexts = texts.map(toKeywordText);
   if (keywordTexts.some(hasCreditKeyword)) return -sign;
+  if (sign < 0 && hasCardPaymentKeyword(keywordTexts[0] ?? '')) return 0;
   if (keywordTexts.some(hasTransferKeyword)) return sign > 0 ? -UNEXPLAINED_POSITIVE_SCORE : -1;
   if (sign < 0 || hasMerchantCode || keywordTexts.some(hasPurchaseKeyword)) return sign;
   const category = suggestMerchantCategory(texts.join(' '));
@@ -65,10 +83,10 @@ export function detectSpendingPositive(
   const negativeCount = countMatches(values, (value) => value !== null && value < 0);
   const positiveCount = countMatches(values, (value) => value !== null && value > 0);
   if (negativeCount >= DECISIVE_NEGATIVE_COUNT && negativeCount > positiveCount) return false;
-  // Marks such as "CR", or a "+" on credits alone, state the direction themselves.
+  // Marks such as "CR", or a "+" on credits, state the direction themselves.
   const hasMarks = amount.texts.some((text) => /\d\s*(?:cr?|dr?|db|s|h)$/i.test(text));
   const signs = new Set(amount.amounts.filter((cell) => cell?.value).map((cell) => cell!.sign));
-  if (hasMarks || (signs.has(1) && signs.has(0) && !signs.has(-1))) return false;
+  if (hasMarks || (signs.has(1) && signs.size > 1)) return false;
 
   const keywordHeadings = headingTexts.map(toKeywordText);
   const isCard = keywordHeadings.some(isCardHeader);

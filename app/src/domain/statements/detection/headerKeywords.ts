@@ -85,7 +85,7 @@ export const classifyNumberHeader = createClassifier([
     `credit*, cr, deposit*, paid in, money in, ^in$, amount in$, funds in, inflow*, incoming, received, income,
     haben, gutschrift*, eingang, eingänge, einnahme*, einzahlung*, zugang, abono*, haber, ingreso*, entrada*,
     receita*, accredit*, entrat*, avere, recette*, entrée*, dépôt*, приход*, поступлени*, зачислени*, пополнени*,
-    кредит, доход*, надходженн*, зарахуванн*, прихід, дохід`,
+    кредит, кредиту, доход*, надходженн*, зарахуванн*, прихід, дохід`,
   ],
   [
     'accountAmount',
@@ -130,7 +130,8 @@ export const classifyTextHeader = createClassifier([
     'party',
     `begünstigter zahlungspflichtiger, auftraggeber empfänger, empfänger auftraggeber, begünstigter auftraggeber,
     auftraggeber begünstigter, payee payer, payer payee, beneficiario ordenante, ordenante beneficiario,
-    sender empfänger`,
+    sender empfänger, counterparty account name, other account name, beneficiary account name, name gegenkonto,
+    kontoinhaber gegenkonto`,
   ],
   [
     'ignored',
@@ -144,7 +145,10 @@ export const classifyTextHeader = createClassifier([
     prodotto, продукт, time, zone, timezone, uhrzeit, zeit*, hora, heure, ora, mandat*, gläubiger*, kundenreferenz,
     sammlerreferenz, референс, ^bank$, bank name, bankname, ^banco$, ^banque$, банк*, split, parcela, pointage, impact, created by`,
   ],
-  ['status', 'status, state, stato, estado, état, statut, situação, situación, статус, стан, состояние'],
+  [
+    'status',
+    'status, decline reason, state, stato, estado, état, statut, situação, situación, статус, стан, состояние',
+  ],
   ['category', '*categor*, *catégor*, *kategorie*, категори*, категорі*, rubro, moneymap'],
   [
     'type',

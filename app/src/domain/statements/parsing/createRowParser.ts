@@ -1,6 +1,7 @@
 import { isCashWithdrawalMcc } from '@tallyroll/common/categorization/mcc';
 
 import { isTransactionLike } from '../detection/cellShapes';
+import { findMostCommon } from '../detection/statistics';
 import { toKeywordText } from '../keywords';
 import { memoize } from '../memoize';
 import {
@@ -21,16 +22,18 @@ import { classifyStatus, hasSummaryKeyword } from './rowKeywords';
 /** The digits that an unquoted "12,50" or "1,234.50" leaves in the next cell of a comma-separated row. */
 const AMOUNT_REMAINDER_PATTERN = /^\d{1,3}(?:\.\d+)?$/;
 
-export type RowResult =
-  | { row: ParsedRow; unparseableRow?: never; skippedRow?: never }
-  | { row?: never; unparseableRow: UnparseableRow; skippedRow?: never }
-  | { row?: never; unparseableRow?: never; skippedRow: SkippedRow };
+export type RowResult = ParsedRow | UnparseableRow | SkippedRow;
 
 export function appendDescription(description: string, cell: string | undefined): string {
   if (!cell) return description;
   const text = collapseWhitespace(cleanCell(cell));
   if (description === '') return text;
   return description.includes(text) ? description : description + DESCRIPTION_SEPARATOR + text;
+}
+
+/** False for an empty cell and for a damaged amount such as "12.50x". */
+function isPlainText(text: string): boolean {
+  return /[^\d\s.,+-]/.test(text) && !/\d[.,]\d/.test(text);
 }
 
 function readMerchantCode(cell: string): string | null {
@@ -50,7 +53,8 @@ export function createRowParser(
     date: dateIndex = -1,
     fallbackDate = -1,
     status = -1,
-    type = -1,
+    // Labels such as "ATM withdrawal" give both the direction and the type.
+    type = columns.direction ?? -1,
     category = -1,
     mcc = -1,
   } = columns;
@@ -64,6 +68,7 @@ export function createRowParser(
   const isCashType = memoize(isCashWithdrawalType);
   const hasCashMarks = mcc >= 0 || type >= 0 || category >= 0;
   const headerCellCount = columnNames.length || Infinity;
+  const usualCellCount = findMostCommon(sample.map((cells) => cells.length)) ?? Infinity;
 
   function readDescription(cells: readonly string[], amount: number): string {
     let description = '';
@@ -78,16 +83,12 @@ export function createRowParser(
     return description || appendDescription('', cells[category]);
   }
 
-  function isMarkedAsCash(
-    cells: readonly string[],
-    description: string,
-    merchantCode: string | null,
-  ): boolean {
-    const isMarkedByBank =
+  function isMarkedAsCash(cells: readonly string[], merchantCode: string | null): boolean {
+    return (
       (merchantCode !== null && isCashWithdrawalMcc(merchantCode)) ||
       (type >= 0 && isCashType(cells[type] ?? '')) ||
-      (category >= 0 && isCashType(cells[category] ?? ''));
-    return isMarkedByBank && !isExcludedFromCash(description);
+      (category >= 0 && isCashType(cells[category] ?? ''))
+    );
   }
 
   /** Finds an amount that an unquoted comma has split in two, which makes the row longer than its header. */
@@ -127,46 +128,70 @@ export function createRowParser(
     amountError: CellError | null,
   ): RowResult {
     const reason = findSkipReason(cells, hasDate, amountError);
-    if (reason) return { skippedRow: { lineNumber, cells, reason } };
+    if (reason) return { lineNumber, cells, reason };
     const dateText = cleanCell(cells[dateIndex]);
     const dateError: CellError = {
       reason: dateText ? 'invalidDate' : 'missingDate',
       offendingCell: dateText,
     };
-    return { unparseableRow: { lineNumber, cells, ...(hasDate && amountError ? amountError : dateError) } };
+    return { lineNumber, cells, ...(hasDate && amountError ? amountError : dateError) };
   }
 
-  return (cells, lineNumber) => {
-    const rowStatus = status < 0 ? 'posted' : readStatus(cells[status] ?? '');
+  /** Rejoins a description that an unquoted delimiter has split, which moves its text into the amount's cell. */
+  function joinSplitDescription(cells: readonly string[], error: CellError): string[] | null {
+    const startIndex = descriptionColumns.find((index) => index < Math.min(...amountIndexes));
+    const surplusCount = cells.length - usualCellCount;
+    if (startIndex === undefined || surplusCount <= 0 || !isPlainText(error.offendingCell)) return null;
+    const endIndex = startIndex + surplusCount + 1;
+    return [
+      ...cells.slice(0, startIndex),
+      cells.slice(startIndex, endIndex).join(','),
+      ...cells.slice(endIndex),
+    ];
+  }
+
+  return function parseRow(cells, lineNumber): RowResult {
+    let rowStatus = status < 0 ? 'posted' : readStatus(cells[status] ?? '');
     if (rowStatus === 'declined' || rowStatus === 'reverted') {
-      return { skippedRow: { lineNumber, cells, reason: rowStatus } };
+      return { lineNumber, cells, reason: rowStatus };
     }
 
     const dateCell = cells[dateIndex] ?? '';
-    const date = readDate(dateCell) ?? (/\d/.test(dateCell) ? null : readDate(cells[fallbackDate] ?? ''));
+    let date = readDate(dateCell);
+    if (date === null && readStatus(dateCell) === 'pending') {
+      // "Pending - 03/17/2025"
+      rowStatus = 'pending';
+      date = readDate(dateCell.replace(/^\D+/, ''));
+    }
+    if (date === null && !/\d/.test(dateCell)) date = readDate(cells[fallbackDate] ?? '');
     const money = (cells.length > headerCellCount && findSplitAmount(cells)) || readMoney(cells);
-    if ('reason' in money) return rejectRow(cells, lineNumber, date !== null, money);
+    if ('reason' in money) {
+      const joinedCells = joinSplitDescription(cells, money);
+      const result = joinedCells && parseRow(joinedCells, lineNumber);
+      return result && !('reason' in result) ? result : rejectRow(cells, lineNumber, date !== null, money);
+    }
     if (date === null) return rejectRow(cells, lineNumber, false, null);
 
     const description = readDescription(cells, money.amount);
     const isBalance =
       description === '' ? cells.some(isBalanceDescription) : isBalanceDescription(description);
-    if (isBalance) return { skippedRow: { lineNumber, cells, reason: 'balance' } };
+    if (isBalance) return { lineNumber, cells, reason: 'balance' };
     const merchantCode = mcc < 0 ? null : readMcc(cells[mcc] ?? '');
     return {
-      row: {
-        lineNumber,
-        date,
-        amount: money.amount,
-        currency: money.currency,
-        originalAmount: money.originalAmount,
-        originalCurrency: money.originalCurrency,
-        description,
-        mcc: merchantCode,
-        isPending: rowStatus === 'pending',
-        isCashWithdrawal:
-          hasCashMarks && money.amount < 0 && isMarkedAsCash(cells, description, merchantCode),
-      },
+      lineNumber,
+      date,
+      amount: money.amount,
+      currency: money.currency,
+      originalAmount: money.originalAmount,
+      originalCurrency: money.originalCurrency,
+      description,
+      mcc: merchantCode,
+      isPending: rowStatus === 'pending',
+      isCashWithdrawal:
+        hasCashMarks &&
+        money.amount < 0 &&
+        isMarkedAsCash(cells, merchantCode) &&
+        !isExcludedFromCash(description, money.amount),
     };
   };
 }

@@ -14,7 +14,7 @@ const UNIX_EPOCH_SERIAL = 25_569;
 const TIME_PATTERN =
   /(?:^|[\s,t_-])\d{1,2}[:h]\d{2}(?::\d{2}(?:[.,]\d+)?)?(?:\s?[ap]\.?\s?m\.?)?\s?(?:z|utc|gmt|msk|[a-z]{1,3}t)?\s?(?:[+-]\d{2}(?::?\d{2})?)?(?=$|[\s,])/;
 const NUMERIC_DATE_PATTERN =
-  /^(?:([a-zа-яі-]+)\.?,? )?(\d{1,4})([./\- ]) ?(\d{1,2})\3 ?(\d{1,4})(?:\.|z|[+-]\d\d:\d\d| ?[гр]\.?|[ -]+\d\d?\.\d\d(?:\.\d\d)?)?(?:[ ,-]+(?:at|um|a|as|alle|в|о)?)?$/;
+  /^(?:([a-zа-яі-]+)\.?,? )?(\d{1,4})([./\- ]) ?(\d{1,2})\3 ?(\d{1,4})(?:\.|z|[+-]\d\d:\d\d| ?[гр]\.?|[ -]+\d\d?\.\d\d(?:\.\d+){0,2})?(?:[ ,-]+(?:at|um|a|as|alle|в|о)?)?$/;
 const WORD_OR_NUMBER_PATTERN = /\d+|[a-zа-яєіґ]+/g;
 const FILLER_WORDS = new Set(
   'de del of st nd rd th er o at um a as las alle ore г р года року в о feira uhr'.split(' '),
@@ -22,7 +22,7 @@ const FILLER_WORDS = new Set(
 const WEEKDAY_PATTERN =
   /^(?:mo|tu|we|th|fr|sa|su|di|mi|do|so|lu|ma|me|je|ve|ju|vi|gi|se|te|qu|пн|вт|ср|чт|пт|сб|вс|нд)(?:[a-z]{0,2}|[a-z]*(?:day|tag|woch|di|che|es|do|ngo|ica|ato|nda|rca|ta)(?:-feira)?)$/;
 const SERIAL_PATTERN = /^[3-5]\d{4}(?:[.,]\d+)?$/;
-const COMPACT_DATE_PATTERN = /^(\d{6}|\d{8})(?:t?\d{6}\D*)?$/;
+const COMPACT_DATE_PATTERN = /^(\d{6}|\d{8})(?:t?\d{6}(?:\D.*)?)?$/;
 
 function toIsoDate(yearText: string, month: number, day: number): string | null {
   if (yearText.length !== 2 && yearText.length !== 4) return null;
@@ -65,7 +65,8 @@ export function convertSerialToDate(serial: number): string {
 export function parseWrittenDate(text: string, order: DateOrder): string | null {
   if (text.length > MAX_DATE_TEXT_LENGTH) return null;
   const dateText = foldText(text)
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\u200e\u200f\u202a-\u202e]+/g, ' ')
+    .replace(/ as of .*/, '')
     .replace(TIME_PATTERN, '')
     .replace(/^[ ,]+| $/g, '');
   const match = NUMERIC_DATE_PATTERN.exec(dateText);

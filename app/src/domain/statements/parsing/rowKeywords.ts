@@ -4,11 +4,11 @@ export const classifyStatus = createClassifier([
   [
     'reverted',
     `revert*, reversed, cancel*, void*, expired, removed, storn*, rückgängig, zurückgebucht, annul*, anulad*,
-    renvoyé*, estornad*, отмен*, скасов*, відмін*, повернено`,
+    renvoyé*, devuelt*, estornad*, отмен*, скасов*, відмін*, повернено`,
   ],
   [
     'declined',
-    `declin*, fail*, denied, reject*, refus*, unsuccessful, error, abgelehnt, fehlgeschlagen, nicht ausgeführt,
+    `declin*, fail*, denied, reject*, refus*, unsuccessful, insufficient, error, abgelehnt, fehlgeschlagen, nicht ausgeführt,
     rejeté*, échoué*, échec, rechazad*, denegad*, fallid*, recusad*, negad*, rejeitad*, falh*, rifiutat*, negat*,
     fallit*, respint*, non riuscit*, отклон*, отказ*, ошибка, неуспеш*, не выполнен*, не исполнен*, відхил*,
     відмов*, помилка, неуспіш*, не виконан*`,
@@ -28,17 +28,24 @@ export const classifyStatus = createClassifier([
 
 /** Reads the cell of a debit/credit column. */
 export const classifyDirection = createClassifier([
+  // These reverse the word beside them: "Purchase refund".
+  [
+    'credit',
+    'refund, return, received, recebid*, recibid*, estorno, devolución, rimborso, возврат, повернення',
+  ],
   [
     'debit',
     `^d$, ^dr$, ^db$, ^dbit$, ^s$, ^af$, ^out$, ^д$, ^дт$, debit*, withdrawal, expense, outgoing, outflow, purchase,
     sale, charge, fee, soll, belastung, ausgang, ausgabe, lastschrift, dépense, sortie, cargo, debe, gasto, egreso,
-    retiro, compra, saída, despesa, addebito, uscita, dare, расход*, списание, дебет, покупка, витрат*, списання`,
+    retiro, compra, saída, despesa, addebito, uscita, dare, расход*, списание, дебет, покупка, витрат*, списання,
+    bill payment, card payment, check, pos, transfer out, money out, paid out, sent, enviad*, saque, achat, retrait,
+    prelievo, оплата, снятие, зняття`,
   ],
   [
     'credit',
-    `^c$, ^cr$, ^crdt$, ^h$, ^a$, ^bij$, ^in$, ^к$, ^кт$, credit*, deposit, income, incoming, inflow, refund, return,
+    `^c$, ^cr$, ^crdt$, ^h$, ^a$, ^bij$, ^in$, ^к$, ^кт$, credit*, deposit, income, incoming, inflow, transfer in, money in, paid in,
     haben, gutschrift, eingang, einnahme, recette, entrée, abono, haber, ingreso, entrada, receita, accredito,
-    entrata, avere, приход, доход*, пополнение, зачисление, поступление, кредит, возврат, надходження, дохід,
+    entrata, avere, приход, доход*, пополнение, зачисление, поступление, кредит, надходження, дохід,
     поповнення, зарахування`,
   ],
 ]);
@@ -53,7 +60,8 @@ export const BALANCE_PHRASES = `opening balance, closing balance, beginning bala
   saldo total, saldo disponi*, saldo em, saldo al, saldo a, saldo iniziale, saldo contabile, saldo precedente,
   saldo parcial, saldo bloq*, saldo per, saldovortrag, sdo cta, sdo anterior, solde$, solde au, solde initial, solde final,
   solde précédent, solde créditeur, solde débiteur, ancien solde, nouveau solde, входящий остаток,
-  исходящий остаток, остаток на, вхідний залишок, вихідний залишок, залишок на, итого, оборот*, разом$, всього,
+  исходящий остаток, остаток на #, остаток на начало, остаток на конец, остаток на счете, вхідний залишок,
+  вихідний залишок, залишок на #, залишок на початок, залишок на кінець, залишок на рахунку, итого, оборот*, разом$, всього,
   остаток$, залишок$, saldo ant, saldo de abertura, saldo de apertura, solde début, solde fin, total des,
   total debits, total credits, totale movimenti, summe$`;
 
@@ -67,7 +75,7 @@ export const hasSummaryKeyword = createMatcher(
 export const hasCreditKeyword = createMatcher(
   `thank you, thankyou, payment received, refund*, return, reversal, rebate, cashback, statement credit, ^credit$,
   credits$, directpay, ^online payment$, ^mobile payment$,
-  deposit, salary, payroll, wages, income, dividend*, interest paid, interest earned, ^interest$, transfer from,
+  deposit, salary, payroll, wages, income, dividend*, interest paid, interest earned, ^interest$, transfer from, trsf from,
   received, top up, topup, gehalt, lohn, rente, *gutschrift*, *erstattung, *eingang, einzahlung, zinsen, besten dank,
   salaire, remboursement, avoir, reçu, reçus, intérêts, merci, nómina, sueldo, salario, abono, ingreso, devolución,
   reembolso, recibida, recibido, gracias, intereses, recebid*, estorno, rendimento*, resgate, pagamento efetuado,
@@ -75,6 +83,12 @@ export const hasCreditKeyword = createMatcher(
   stipendio, accredito, rimborso, storno, vostro favore, ricevuto, interessi, зарплат*,
   заработн*, пополнени*, зачислени*, возврат*, поступлени*, дивиденд*, процент*, кэшбэк, заробітн*, поповненн*,
   зарахуванн*, поверненн*, кешбек*, відсотк*`,
+);
+
+/** Settles a card: negative on the card's statement and on the bank account's alike. */
+export const hasCardPaymentKeyword = createMatcher(
+  `^payment$, ^payments$, autopay, auto pay, pymt, pagamento de fatura, pagamento da fatura, pagamento fatura,
+  pago tarjeta, pago de tarjeta, addebito in c c, kreditkartenabrechnung, ausgleich`,
 );
 
 export const hasPurchaseKeyword = createMatcher(
