@@ -17,7 +17,7 @@ async function recognizeFile(recognizer: ReceiptRecognizer, file: string): Promi
 
 async function recognizeFiles(files: string[]): Promise<void> {
   const pool = createRecognitionPool({ processCount: 1 });
-  await pool.checkReadiness();
+  await pool.startup;
   for (const file of files) console.log(JSON.stringify(await recognizeFile(pool, file)));
   await pool.close();
 }

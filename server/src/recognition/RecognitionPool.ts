@@ -8,6 +8,12 @@ import { ScanQueue } from './ScanQueue';
 import type { RecognitionResult, WorkerMethods } from './workerProtocol';
 
 const CLOSE_TIMEOUT_MS = 2000;
+/** By default glibc keeps a heap for each thread and retains large freed buffers, which costs about 200 MB a process. */
+const ALLOCATOR_SETTINGS = {
+  MALLOC_ARENA_MAX: '2',
+  MALLOC_MMAP_THRESHOLD_: String(8 * 2 ** 20),
+  MALLOC_TRIM_THRESHOLD_: String(32 * 2 ** 20),
+};
 
 export interface RecognitionPoolOptions {
   /** The TypeScript entry of a child process, which registers WorkerMethods. */
@@ -21,6 +27,8 @@ export interface RecognitionPoolOptions {
 
 /** Runs scans in child processes, because a thread cannot be stopped during inference without aborting its process. */
 export class RecognitionPool implements ReceiptRecognizer {
+  /** Resolves when the first process has loaded its models or has failed to. `isReady` tells which. */
+  readonly startup: Promise<void>;
   private readonly processes: Pool;
   private readonly queue: ScanQueue;
   private readonly timeoutMs: number;
@@ -42,9 +50,14 @@ export class RecognitionPool implements ReceiptRecognizer {
       minWorkers: processCount,
       maxWorkers: processCount,
       forkArgs: workerArguments,
-      forkOpts: { execArgv: ['--require', require.resolve('tsx/cjs')], serialization: 'advanced' },
+      forkOpts: {
+        execArgv: ['--require', require.resolve('tsx/cjs')],
+        serialization: 'advanced',
+        env: { ...ALLOCATOR_SETTINGS, ...process.env },
+      },
     });
-    void this.checkReadiness();
+    // The check takes a slot, so that no task waits inside workerpool, whose queue stalls after a crash.
+    this.startup = this.queue.run(() => this.checkReadiness());
   }
 
   async recognize(image: Buffer, signal?: AbortSignal): Promise<RecognizedReceipt> {
@@ -59,14 +72,6 @@ export class RecognitionPool implements ReceiptRecognizer {
     return this.hasReadyProcess && !this.isClosed;
   }
 
-  /** Resolves when a process has loaded its models or has failed to, and updates `isReady`. */
-  async checkReadiness(): Promise<void> {
-    this.hasReadyProcess = await this.processes.exec('checkReadiness').then(
-      () => true,
-      () => false,
-    );
-  }
-
   async close(): Promise<void> {
     this.isClosed = true;
     this.queue.rejectWaitingScans();
@@ -74,6 +79,13 @@ export class RecognitionPool implements ReceiptRecognizer {
     await this.processes.terminate(true, CLOSE_TIMEOUT_MS).catch((error) => {
       if (!(error instanceof workerpool.Promise.TimeoutError)) throw error;
     });
+  }
+
+  private async checkReadiness(): Promise<void> {
+    this.hasReadyProcess = await this.processes.exec('checkReadiness').then(
+      () => true,
+      () => false,
+    );
   }
 
   /** `retryCount` counts the processes that had exited while idle, which workerpool notices only on their next task. */

@@ -15,7 +15,7 @@ export function createRecognitionPool({
   maxQueueLength = QUEUED_SCANS_PER_PROCESS * processCount,
   timeoutMs = RECOGNITION_TIMEOUT_MS,
 }: Options): RecognitionPool {
-  // A second thread shortens a scan but costs more CPU time, so it needs a core to spare.
+  // A second thread shortens a scan only if there is a core to spare.
   const threadCount = availableParallelism() >= 2 * processCount ? 2 : 1;
   return new RecognitionPool({
     workerPath: join(__dirname, 'recognitionWorker.ts'),

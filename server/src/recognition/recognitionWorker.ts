@@ -34,4 +34,6 @@ async function startWorker(): Promise<void> {
 
 // Ctrl+C reaches the whole process group. The parent finishes its scans and then ends this process.
 process.on('SIGINT', () => {});
+// A normal exit stops the threads, which aborts during inference, and a core dump would hold the photo.
+process.on('exit', () => process.kill(process.pid, 'SIGKILL'));
 void startWorker();

@@ -10,7 +10,7 @@ function decodeFrames(frames) {
   const probabilities = Float32Array.from(
     frames.flatMap((frame) => ALPHABET.map((text) => frame[text] ?? 0)),
   );
-  return createCharacterDecoder(ALPHABET)({ probabilities, classCount: ALPHABET.length });
+  return createCharacterDecoder(ALPHABET)(probabilities);
 }
 
 it('repeats a character only after a blank frame', () => {

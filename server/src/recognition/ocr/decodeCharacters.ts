@@ -1,11 +1,5 @@
 import type { RecognizedCharacter } from './reading';
 
-/** The recogniser's output: `classCount` probabilities for each frame of 8 pixels. */
-export interface CharacterProbabilities {
-  probabilities: Float32Array;
-  classCount: number;
-}
-
 export interface DecodedCharacter extends RecognizedCharacter {
   /** The highest probability of a space since the previous character. */
   spaceProbability: number;
@@ -38,10 +32,11 @@ function groupLatinClasses(alphabet: string[]): [string, number[]][] {
   return [...classesByCharacter];
 }
 
-/** Returns a greedy CTC decoder for `alphabet`, whose first class is the blank and last is the space. */
+/** Returns a greedy CTC decoder for `alphabet`, whose first class is the blank and last is the space.
+ * It takes the recogniser's output: the probability of each class, for each frame of 8 pixels. */
 export function createCharacterDecoder(
   alphabet: string[],
-): (output: CharacterProbabilities) => DecodedCharacter[] {
+): (probabilities: Float32Array) => DecodedCharacter[] {
   const latinClasses = groupLatinClasses(alphabet);
 
   function findBestCharacter(frame: Float32Array): { text: string; confidence: number } {
@@ -54,7 +49,8 @@ export function createCharacterDecoder(
     return best;
   }
 
-  return ({ probabilities, classCount }) => {
+  return (probabilities) => {
+    const classCount = alphabet.length;
     const frameCount = probabilities.length / classCount;
     const reading: DecodedCharacter[] = [];
     let previousText = '';

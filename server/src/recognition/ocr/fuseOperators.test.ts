@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
 import { fuseOperators } from './fuseOperators';
-import { ASSET_DIRECTORY, loadOnnxRuntime } from './paddleModels';
+import { ASSET_DIRECTORY, loadOnnxRuntime } from './loadPaddleNetwork';
 
 const SAMPLE_PATH = join(__dirname, '../../../../dev/samples/receipts/german.jpg');
 const WIDTH = 192;

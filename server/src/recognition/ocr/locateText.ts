@@ -27,7 +27,8 @@ const DETECTOR_STRIDE = 32;
 /** Paper can be a few percent of a photo of a dark table. */
 const PHOTO_PAPER_QUANTILE = 0.99;
 const COARSE_PIXEL_COUNT = 300_000;
-const MAX_FINE_PIXEL_COUNT = 1_500_000;
+/** The detector takes about 150 bytes a pixel. */
+const MAX_FINE_PIXEL_COUNT = 1_250_000;
 /** The box height, in pixels of its input, at which the detector separates dense lines. */
 const FINE_TEXT_HEIGHT = 26;
 

@@ -1,5 +1,5 @@
 import { cropImage } from './cropImage';
-import { createCharacterDecoder } from './decodeCharacters';
+
 import { fitBoxToInk } from './fitBoxToInk';
 import type { TextBox } from './geometry';
 import type { GrayImage } from './grayImage';
@@ -65,12 +65,10 @@ function chooseLineWidth(box: TextBox, pitch: number | undefined): number {
 }
 
 export function createPaddleReader(models: PaddleModels): PaddleReader {
-  const decodeCharacters = createCharacterDecoder(models.alphabet);
-
   async function readAtWidth(image: GrayImage, box: TextBox, width: number): Promise<RecognizedBox> {
     const frameCount = Math.round(clampValue(width, 3 * FRAME_WIDTH, MAX_LINE_WIDTH) / FRAME_WIDTH);
     const line = cropImage(image, box, frameCount * FRAME_WIDTH, LINE_HEIGHT);
-    return { box, reading: insertSpaces(decodeCharacters(await models.recognizeLine(line)), line) };
+    return { box, reading: insertSpaces(await models.recognizeLine(line), line) };
   }
 
   return async (image, detectedBox, pitch) => {

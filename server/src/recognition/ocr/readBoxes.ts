@@ -18,6 +18,8 @@ export interface Readers {
 }
 
 const PITCH_SAMPLE_COUNT = 4;
+/** Enough to keep PP-OCR's threads busy while a long line holds up the order. */
+const MAX_PENDING_LINE_COUNT = 8;
 const MIN_PARTIAL_LANGUAGE_MARGIN = 2;
 const AMOUNT_PATTERN = /\d[.,]\d\d(?![\d.,])/;
 
@@ -39,14 +41,20 @@ async function* readWithPaddle(
   image: GrayImage,
   boxes: TextBox[],
 ): AsyncGenerator<RecognizedBox> {
-  const samples = new Map<TextBox, RecognizedBox>();
-  for (const box of selectSamples(boxes)) samples.set(box, await paddle(image, box));
+  const samples = new Map(
+    await Promise.all(selectSamples(boxes).map(async (box) => [box, await paddle(image, box)] as const)),
+  );
   const pitch = computeWeightedMedian(
     [...samples.values()],
     ({ box, reading }) => measurePitch(reading) * box.width,
     ({ reading }) => reading.length,
   );
-  for (const box of boxes) yield samples.get(box) ?? paddle(image, box, pitch);
+  const pendingLines: Promise<RecognizedBox>[] = [];
+  for (const box of boxes) {
+    pendingLines.push(Promise.resolve(samples.get(box) ?? paddle(image, box, pitch)));
+    if (pendingLines.length > MAX_PENDING_LINE_COUNT) yield pendingLines.shift()!;
+  }
+  yield* pendingLines;
 }
 
 function joinText(readings: Reading[]): string {
@@ -63,7 +71,7 @@ function detectLanguage(lines: RecognizedBox[], isPartial: boolean): Language | 
 
 /**
  * Reads the boxes of `layout` from the bottom up. The footer and the totals reveal the language, so that
- * Tesseract can refine the items on another core while PP-OCR goes on.
+ * Tesseract can refine the items while PP-OCR goes on.
  */
 export async function readBoxes(
   { paddle, tesseract }: Readers,
