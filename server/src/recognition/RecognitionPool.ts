@@ -31,6 +31,7 @@ export class RecognitionPool implements ReceiptRecognizer {
   readonly startup: Promise<void>;
   private readonly processes: Pool;
   private readonly queue: ScanQueue;
+  private readonly processCount: number;
   private readonly timeoutMs: number;
   private hasReadyProcess = false;
   private isClosed = false;
@@ -42,6 +43,7 @@ export class RecognitionPool implements ReceiptRecognizer {
     maxQueueLength,
     timeoutMs,
   }: RecognitionPoolOptions) {
+    this.processCount = processCount;
     this.timeoutMs = timeoutMs;
     // A scan that starts has at least half of the timeout left. One that waits longer is refused, and the app retries it.
     this.queue = new ScanQueue({ concurrency: processCount, maxQueueLength, maxWaitMs: timeoutMs / 2 });
@@ -106,7 +108,7 @@ export class RecognitionPool implements ReceiptRecognizer {
         throw new ApiError('recognitionTimeout', `Recognition exceeded ${this.timeoutMs} ms.`);
       }
       if (hasStarted) throw error;
-      if (retryCount < this.processes.maxWorkers) return this.runScan(image, deadlineMs, retryCount + 1);
+      if (retryCount < this.processCount) return this.runScan(image, deadlineMs, retryCount + 1);
       this.hasReadyProcess = false;
       throw error;
     } finally {

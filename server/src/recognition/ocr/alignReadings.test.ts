@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { createReading } from '../../../../test/recognition/ocrFixtures';
 import { alignReadings } from './alignReadings';
+import { createReading } from '../../../../test/recognition/ocrFixtures';
 
 const alignTexts = (left, right) => alignReadings(createReading(left), createReading(right), Object.is);
 const joinSide = (pairs, side, filler = '') => pairs.map((pair) => pair[side]?.text ?? filler).join('');

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { createReading } from '../../../../test/recognition/ocrFixtures';
 import { correctSpelling } from './correctSpelling';
 import { getText } from './reading';
+import { createReading } from '../../../../test/recognition/ocrFixtures';
 
 const correctText = (text, isRussian = false) => getText(correctSpelling(createReading(text), isRussian));
 
@@ -32,6 +32,7 @@ it.each([
   ['НАЛИЧНЬІМИ', 'НАЛИЧНЫМИ'],
   ['Зконом', 'Эконом'],
   ['Детскоє', 'Детское'],
+  ['ЗДО "Ромашка"', 'ЗАО "Ромашка"'],
 ])('spells Russian %s as %s', (text, expectedText) => {
   expect(correctText(text, true)).toBe(expectedText);
 });

@@ -29,6 +29,8 @@ const RUSSIAN_RULES: SpellingRule[] = [
   [/(?<=ы)[іїи]/giu, ''],
   [/(?<!\p{L})(є|з(?=лек|ко|кс|нер|ск|то))/giu, 'э'],
   [/є/giu, 'е'],
+  // The legal forms АО, ЗАО, ОАО and ПАО, before a quoted name.
+  [/(?<=(?<!\p{L})[ЗОП]?)[ДЛ](?=О ?["«])/gu, 'А'],
   [/(?<=\p{L})[ії]/giu, 'и'],
 ];
 

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
-import { createBlankImage } from '../../../../test/recognition/createFakePool';
 import { decodeImage } from './decodeImage';
+import { createBlankImage } from '../../../../test/recognition/createFakePool';
 
 it.each(['jpeg', 'png', 'webp'])('decodes %s to one channel', async (format) => {
   const { pixels, width, height } = await decodeImage(

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { createReading } from '../../../../test/recognition/ocrFixtures';
 import { isCyrillic } from './detectScript';
+import { createReading } from '../../../../test/recognition/ocrFixtures';
 
 const MISREAD_CYRILLIC = createReading('CKHAKA HTOr MonoKo', 0.95, { H: 0.5, r: 0.5, n: 0.5 });
 

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { drawRectangles } from '../../../../test/recognition/ocrFixtures';
 import { fitBoxToInk } from './fitBoxToInk';
+import { drawRectangles } from '../../../../test/recognition/ocrFixtures';
 
 const STROKES = Array.from({ length: 10 }, (_, index) => [100 + 12 * index, 40, 6, 20]);
 const BOX = { x: 157, y: 50, width: 126, height: 27, angle: 0, curvature: 0 };

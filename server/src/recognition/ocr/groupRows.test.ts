@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { createReading } from '../../../../test/recognition/ocrFixtures';
 import { rotatePoint } from './geometry';
 import { groupRows } from './groupRows';
 import { COLUMN_GAP } from './reading';
+import { createReading } from '../../../../test/recognition/ocrFixtures';
 
 const CHARACTER_WIDTH = 12;
 const ROW_PITCH = 32;

@@ -1,4 +1,6 @@
 import type { TextRow, TextSegment } from '../textRow';
+import { alignRightColumn } from './alignRightColumn';
+import { flattenBoxes } from './flattenBoxes';
 import { rotatePoint, type TextBox } from './geometry';
 import {
   COLUMN_GAP,
@@ -9,8 +11,6 @@ import {
   type RecognizedBox,
 } from './reading';
 import { computeMean } from './statistics';
-import { alignRightColumn } from './alignRightColumn';
-import { flattenBoxes } from './flattenBoxes';
 
 /** A box in the coordinates of the upright receipt. */
 interface PageBox extends TextBox {

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { createReading, drawRectangles } from '../../../../test/recognition/ocrFixtures';
 import { insertSpaces } from './insertSpaces';
 import { COLUMN_GAP, getText, UNREAD_INK } from './reading';
+import { createReading, drawRectangles } from '../../../../test/recognition/ocrFixtures';
 
 /** Prints `text` in cells of 16 pixels and reads it without its spaces and its € signs. */
 function readPrintedText(text, spaceProbability) {

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { createReading } from '../../../../test/recognition/ocrFixtures';
 import { mergeCyrillic } from './mergeCyrillic';
 import { getText } from './reading';
+import { createReading } from '../../../../test/recognition/ocrFixtures';
 
 it.each([
   ["takes Tesseract's letters", 'MonoKo', 0.6, 'Молоко', 'Молоко'],

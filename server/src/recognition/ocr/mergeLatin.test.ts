@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { createReading } from '../../../../test/recognition/ocrFixtures';
 import { mergeLatin } from './mergeLatin';
 import { getText, UNREAD_INK } from './reading';
+import { createReading } from '../../../../test/recognition/ocrFixtures';
 
 it.each([
   ['adds accents', 'Brotchen Kase', {}, 'Brötchen Käse', 'Brötchen Käse'],

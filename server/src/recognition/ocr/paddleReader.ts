@@ -1,5 +1,4 @@
 import { cropImage } from './cropImage';
-
 import { fitBoxToInk } from './fitBoxToInk';
 import type { TextBox } from './geometry';
 import type { GrayImage } from './grayImage';

@@ -20,6 +20,7 @@ export interface Readers {
 const PITCH_SAMPLE_COUNT = 4;
 /** Enough to keep PP-OCR's threads busy while a long line holds up the order. */
 const MAX_PENDING_LINE_COUNT = 8;
+const HEADER_BOX_COUNT = 8;
 const MIN_PARTIAL_LANGUAGE_MARGIN = 2;
 const AMOUNT_PATTERN = /\d[.,]\d\d(?![\d.,])/;
 
@@ -91,7 +92,8 @@ export async function readBoxes(
     if (!language) continue;
     for (const line of lines.slice(refinements.length)) {
       isFooter &&= !AMOUNT_PATTERN.test(getText(line.reading));
-      refinements.push(refineReading(line, { tesseract, image, language, isFooter }));
+      const isHeader = refinements.length >= boxes.length - HEADER_BOX_COUNT;
+      refinements.push(refineReading(line, { tesseract, image, language, isFooter, isHeader }));
     }
   }
 

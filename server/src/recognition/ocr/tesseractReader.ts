@@ -7,10 +7,22 @@ import type { GrayImage } from './grayImage';
 import { measurePitch, type Reading, type RecognizedBox } from './reading';
 import { clampValue } from './statistics';
 
+interface LineGeometry {
+  /** The crop's height relative to the box's. */
+  heightRatio: number;
+  /** The distance between characters in the crop, in pixels. */
+  pitch: number;
+}
+
 /** Tesseract, which runs in threads of its own and so beside PP-OCR. */
 export interface TesseractReader {
   /** Reads again a box of `image` that PP-OCR has read. */
-  readBox(image: GrayImage, recognizedBox: RecognizedBox, language: Language): Promise<Reading>;
+  readBox(
+    image: GrayImage,
+    recognizedBox: RecognizedBox,
+    language: Language,
+    geometry?: LineGeometry,
+  ): Promise<Reading>;
   close(): Promise<void>;
 }
 
@@ -29,21 +41,22 @@ const MODEL_BY_LANGUAGE = {
 const THREAD_COUNT_BY_MODEL = { eng: 1, deu: 1, fra: 1, spa: 1, por: 1, ukr: 2 };
 
 const LINE_HEIGHT = 36;
-const TARGET_PITCH = 16;
+
 const MAX_LINE_WIDTH = 2000;
 /** Tesseract needs more paper above and below a line than PP-OCR. */
-const HEIGHT_RATIO = 1.25;
+const DEFAULT_GEOMETRY: LineGeometry = { heightRatio: 1.25, pitch: 16 };
+export const COMPACT_GEOMETRY: LineGeometry = { heightRatio: 1.55, pitch: 11 };
 
-function cropLine(image: GrayImage, { box, reading }: RecognizedBox): GrayImage {
-  const height = box.height * HEIGHT_RATIO;
+function cropLine(image: GrayImage, { box, reading }: RecognizedBox, geometry: LineGeometry): GrayImage {
+  const height = box.height * geometry.heightRatio;
   const naturalWidth = (box.width / height) * LINE_HEIGHT;
   const pitch = measurePitch(reading);
   const width =
-    pitch > 0 ? clampValue(TARGET_PITCH / pitch, 0.6 * naturalWidth, 1.5 * naturalWidth) : naturalWidth;
+    pitch > 0 ? clampValue(geometry.pitch / pitch, 0.6 * naturalWidth, 1.5 * naturalWidth) : naturalWidth;
   return cropImage(
     image,
     { ...box, height },
-    Math.round(clampValue(width, TARGET_PITCH, MAX_LINE_WIDTH)),
+    Math.round(clampValue(width, geometry.pitch, MAX_LINE_WIDTH)),
     LINE_HEIGHT,
   );
 }
@@ -96,8 +109,8 @@ export async function createTesseractReader(): Promise<TesseractReader> {
     ),
   );
   return {
-    async readBox(image, recognizedBox, language) {
-      const line = cropLine(image, recognizedBox);
+    async readBox(image, recognizedBox, language, geometry = DEFAULT_GEOMETRY) {
+      const line = cropLine(image, recognizedBox, geometry);
       const scheduler = schedulers.get(MODEL_BY_LANGUAGE[language])!;
       const { data } = await scheduler.addJob(
         'recognize',
