@@ -1,14 +1,11 @@
-import { sumAmounts } from '@tallyroll/common/money';
-
 import type { ChunkedTask } from '../runInChunks';
 import { isTransactionLike } from './detection/cellShapes';
 import { getHeaderSignature, isHeaderRow } from './detection/findHeader';
 import { detectLayout } from './detectLayout';
-import { toKeywordText } from './keywords';
 import { createCashWithdrawalMarker } from './parsing/cashWithdrawals';
 import { appendDescription, createRowParser } from './parsing/createRowParser';
 import { replaceBalancesWithMarks } from './parsing/replaceBalancesWithMarks';
-import { hasSummaryKeyword } from './parsing/rowKeywords';
+import { isTotalOf, isUnlabelledBalance } from './parsing/summaryRows';
 import { sampleRows } from './sampleRows';
 import type {
   ParsedRow,
@@ -45,23 +42,6 @@ function detectSectionLayout(
 function isContinuation(cells: readonly string[], { mapping }: StatementLayout): boolean {
   return cells.every(
     (cell, index) => cell.trim() === '' || (index > 0 && mapping.descriptionColumns.includes(index)),
-  );
-}
-
-/** Headerless exports state the balance in a first or last row that is shorter and names only the account. */
-function isUnlabelledBalance({ rows }: StatementTable, rowIndex: number, description: string): boolean {
-  const innerRow = rows[rowIndex === 0 ? 1 : rowIndex - 1];
-  return (
-    innerRow !== undefined && rows[rowIndex]!.length < innerRow.length && !/[^\d\s]{3}/.test(description)
-  );
-}
-
-/** "Total" is also a shop, so a dated row of that name is a total only if it is the sum of the rows above. */
-function isTotalOf(rows: readonly ParsedRow[], { description, amount }: ParsedRow): boolean {
-  return (
-    rows.length > 1 &&
-    hasSummaryKeyword(toKeywordText(description)) &&
-    amount === sumAmounts(rows.map((row) => row.amount))
   );
 }
 

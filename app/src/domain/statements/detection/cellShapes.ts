@@ -11,6 +11,7 @@ import { parseNumberDate, parseWrittenDate } from '../parsing/dateText';
 const MAX_AMOUNT_TEXT_LENGTH = 40;
 /** Longer runs of digits are account or reference numbers. */
 const MAX_INTEGER_DIGIT_COUNT = 12;
+/** Makes 29 February a valid date. */
 const LEAP_YEAR = 2024;
 const SCIENTIFIC_NOTATION_PATTERN = /^-?\d(?:[.,]\d+)?e[+-]\d\d?$/i;
 const DATE_SHAPE_PATTERN = /\d\D+\d/;

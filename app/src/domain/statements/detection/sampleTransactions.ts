@@ -28,7 +28,7 @@ export function sampleTransactions(rows: readonly string[][], header: Header | n
     } else if (isTransactionWithoutYear(cells)) yearlessRowCount++;
     else if (header && isHeaderRow(cells) && getHeaderSignature(cells) !== signature) break;
   }
-  if (yearlessRowCount > transactions.length) {
+  if (!header?.isRecognized && yearlessRowCount > transactions.length) {
     throw new StatementError('datesWithoutYear', 'The dates of the file have no year');
   }
   if (!sample.some(hasTwoNumbers)) {

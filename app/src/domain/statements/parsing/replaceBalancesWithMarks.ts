@@ -1,6 +1,5 @@
 import { findBalanceSigns } from '../detection/balances';
 import { readAmountCell } from '../detection/cellShapes';
-import { countMatches } from '../detection/statistics';
 import { toKeywordText } from '../keywords';
 import { sampleRows } from '../sampleRows';
 import type { StatementLayout } from '../types';
@@ -18,7 +17,7 @@ export function replaceBalancesWithMarks(
   const { amount, direction } = mapping.columns;
   if (amount === undefined || direction === undefined) return rows;
   const sample = sampleRows(rows, firstDataRowIndex);
-  if (countMatches(sample, (cells) => readAmountCell(cells[direction] ?? '')) < 2) return rows;
+  if (!sample.some((cells) => readAmountCell(cells[direction] ?? ''))) return rows;
 
   function readValues(columnIndex: number): (number | null)[] {
     const sampleCells = sample.map((cells) => cells[columnIndex] ?? '');
@@ -28,12 +27,13 @@ export function replaceBalancesWithMarks(
 
   const balances = readValues(direction);
   const signs = findBalanceSigns(readValues(amount), balances);
-  const edgeIndexes = [
+  const unexplainedEdgeIndexes = [
     balances.findIndex((balance) => balance !== null),
     balances.findLastIndex((balance) => balance !== null),
-  ];
-  for (const index of edgeIndexes) {
-    signs[index] ||= hasCreditKeyword(toKeywordText(rows[index]!.join(' '))) ? 1 : -1;
+  ].filter((index) => signs[index] === 0);
+  if (unexplainedEdgeIndexes.length === 1) {
+    const oldestIndex = unexplainedEdgeIndexes[0]!;
+    signs[oldestIndex] = hasCreditKeyword(toKeywordText(rows[oldestIndex]!.join(' '))) ? 1 : -1;
   }
   return rows.map((cells, rowIndex) => {
     const mark = signs[rowIndex]! > 0 ? '+' : '-';
