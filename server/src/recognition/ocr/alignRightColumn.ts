@@ -6,6 +6,8 @@ import { measureTextHeight } from './textDirection';
 const SHIFTS = Array.from({ length: 31 }, (_, index) => (index - 15) / 10);
 /** The distance between the rows of densely printed text, in text heights. */
 const ROW_PITCH = 0.85;
+/** Where the column begins, from the middle of the page (0) to the usual left side of the amounts (1). */
+const BOUNDARY_POSITION = 0.3;
 const UNPAIRED_COST = 0.15;
 const SHIFT_COST = 0.4;
 const SHIFT_CHANGE_COST = 10;
@@ -31,13 +33,13 @@ function findColumnBoundary(boxes: TextBox[]): number {
     ({ width }) => width,
   );
   const rightBoxes = boxes.filter((box) => getLeft(box) > middle);
-  return middle + 0.3 * (computeWeightedMedian(rightBoxes, getLeft, () => 1) - middle);
+  return middle + BOUNDARY_POSITION * (computeWeightedMedian(rightBoxes, getLeft, () => 1) - middle);
 }
 
 /**
  * Shifts the boxes of the right column vertically onto the rows on their left. No text shows how the paper bends in
  * the blank between the two, so the slope alone can miss by half a row. The Viterbi algorithm finds small shifts that
- * change slowly down the page and give the most boxes a partner.
+ * change slowly down the page and put each box on a row.
  */
 export function alignRightColumn<Box extends TextBox>(boxes: Box[]): Box[] {
   const textHeight = measureTextHeight(boxes);

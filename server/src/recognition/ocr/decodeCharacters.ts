@@ -32,8 +32,10 @@ function groupLatinClasses(alphabet: string[]): [string, number[]][] {
   return [...classesByCharacter];
 }
 
-/** Returns a greedy CTC decoder for `alphabet`, whose first class is the blank and last is the space.
- * It takes the recogniser's output: the probability of each class, for each frame of 8 pixels. */
+/**
+ * Returns a greedy CTC decoder for `alphabet`, whose first class is the blank and last is the space.
+ * It takes the recogniser's output: the probability of each class, for each frame of 8 pixels.
+ */
 export function createCharacterDecoder(
   alphabet: string[],
 ): (probabilities: Float32Array) => DecodedCharacter[] {

@@ -16,7 +16,7 @@ export interface SampleLine {
 /** The value of a resampled pixel outside the source. Repeating the edge would smear text that touches it. */
 const OUTSIDE = 0;
 
-/** Returns the bilinear interpolation at (`x`, `y`), where a pixel's centre is at +0.5.   */
+/** Returns the bilinear interpolation at (`x`, `y`), where a pixel's centre is at +0.5. */
 function interpolatePixel({ pixels, width, height }: GrayImage, x: number, y: number): number {
   const clampedX = Math.max(0, Math.min(x - 0.5, width - 1.001));
   const clampedY = Math.max(0, Math.min(y - 0.5, height - 1.001));
@@ -72,16 +72,19 @@ function findBrightness(histogram: Uint32Array, pixelCount: number, fraction: nu
 
 /** Limits the gain, so that blank paper does not turn into noise. */
 const MIN_CONTRAST = 40;
+const INK_QUANTILE = 0.01;
 
-/** Stretches the brightness so that ink is black, and paper and the area outside the source are white.
- * The brightness at `paperQuantile` counts as paper. */
+/**
+ * Stretches the brightness so that ink is black, and paper and the area outside the source are white.
+ * The brightness at `paperQuantile` counts as paper.
+ */
 export function normalizeContrast(image: GrayImage, paperQuantile: number): GrayImage {
   const histogram = new Uint32Array(256);
   for (let index = 0; index < image.pixels.length; index++) histogram[image.pixels[index]!]!++;
   const insideCount = image.pixels.length - histogram[OUTSIDE]!;
   histogram[OUTSIDE] = 0;
   const white = findBrightness(histogram, insideCount, paperQuantile);
-  const black = Math.min(findBrightness(histogram, insideCount, 0.01), white - MIN_CONTRAST);
+  const black = Math.min(findBrightness(histogram, insideCount, INK_QUANTILE), white - MIN_CONTRAST);
   const levels = Uint8ClampedArray.from(histogram, (_, level) => ((level - black) * 255) / (white - black));
   levels[OUTSIDE] = 255;
   const pixels = new Uint8Array(image.pixels.length);

@@ -54,9 +54,8 @@ function belongsToRow(box: PageBox, row: PageBox[]): boolean {
 /** Adds each box to the nearest row that can take it, or else to a new row. */
 function formRows(boxes: PageBox[]): PageBox[][] {
   const rows: PageBox[][] = [];
-  for (const box of boxes.toSorted(
-    (left, right) => Number(isMark(left)) - Number(isMark(right)) || left.y - right.y,
-  )) {
+  const topDownBoxes = boxes.toSorted((upper, lower) => upper.y - lower.y);
+  for (const box of [...topDownBoxes.filter((box) => !isMark(box)), ...topDownBoxes.filter(isMark)]) {
     const getDistance = (row: PageBox[]) => Math.abs(getCenterY(row) - box.y);
     const [nearestRow] = rows
       .filter((row) => belongsToRow(box, row))
@@ -86,7 +85,6 @@ function removeOverlap(box: PageBox, row: PageBox[]): PageBox {
 
 function toSegments(box: PageBox, originX: number): TextSegment[] {
   const parts = findMatches(box.reading, SEGMENT_PATTERN);
-
   return parts.map((part, index) => ({
     text: getText(part),
     characterConfidences: part.map(({ confidence }) => Math.min(confidence, 1)),

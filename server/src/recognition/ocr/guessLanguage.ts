@@ -1,8 +1,10 @@
 import type { Language } from '@tallyroll/common/languages';
 import { tokenizeText } from '@tallyroll/common/text';
 
-/** Frequent receipt words, folded, that belong to one language. They select a Tesseract model and a spelling.
- * Latin words have at least three letters, as misread Cyrillic text would match shorter ones. */
+/**
+ * Frequent receipt words, folded, that belong to one language. They select a Tesseract model and a spelling.
+ * Latin words have at least three letters, as misread Cyrillic text would match shorter ones.
+ */
 const KEYWORDS: Record<Language, string> = {
   en: 'the you your thank thanks for and change cash tax vat card receipt please store balance due items with our sale amount tip',
   de: 'summe mwst ust brutto netto steuer ruckgeld fur ihren ihr einkauf dank vielen und sie wir datum uhrzeit betrag kasse beleg uhr der die gmbh',

@@ -1,20 +1,19 @@
 import { cropImage } from './cropImage';
 import { extractTextBoxes } from './extractTextBoxes';
 import {
-  containsPoint,
   flipBox,
   getCorners,
   measureBounds,
   toImagePoint,
   toRectangle,
-  wrapHalfTurn,
   type RotatedRectangle,
   type TextBox,
 } from './geometry';
 import type { GrayImage } from './grayImage';
 import { CLASSIFIER_WIDTH, LINE_HEIGHT, type PaddleModels } from './paddleModels';
-import { clampValue, computeMean, computeSum } from './statistics';
-import { hasDirection, isLongBox, measurePageAngle, measureTextHeight } from './textDirection';
+import { selectBoxes } from './selectBoxes';
+import { clampValue, computeMean } from './statistics';
+import { isLongBox, measurePageAngle, measureTextHeight } from './textDirection';
 
 export interface TextLayout {
   /** In image coordinates, each with its reading direction as its angle. */
@@ -33,12 +32,9 @@ const MAX_FINE_PIXEL_COUNT = 1_250_000;
 const FINE_TEXT_HEIGHT = 26;
 
 const MIN_LINE_COUNT = 2;
+/** With fewer or lower lines than these, the coarse pass has probably missed text. */
 const MIN_COARSE_LINE_COUNT = 8;
 const MIN_COARSE_TEXT_HEIGHT = 11;
-const MIN_HEIGHT_RATIO = 0.4;
-const MIN_LARGE_HEIGHT_RATIO = 1.4;
-const MIN_COVERED_FRACTION = 0.7;
-const MAX_ANGLE_DEVIATION = Math.PI / 7;
 const ORIENTATION_SAMPLE_COUNT = 8;
 const ORIENTATION_SAMPLE_ASPECT_RATIO = 6;
 /** The classifier errs towards upside down: blurred upright text scores up to 0.3, and inverted text over 0.9. */
@@ -69,11 +65,7 @@ function getScaleForPixelCount({ width, height }: RotatedRectangle, pixelCount: 
   return Math.sqrt(pixelCount / (width * height));
 }
 
-function isParallel(box: TextBox, angle: number): boolean {
-  return Math.abs(wrapHalfTurn(box.angle - angle)) < MAX_ANGLE_DEVIATION;
-}
-
-/** Returns the part of `imageArea` around `lines`, with a margin for text that the coarse pass missed. */
+/** Returns the part of `imageArea` around `boxes`, with a margin for text that the coarse pass missed. */
 function findTextArea(imageArea: RotatedRectangle, boxes: TextBox[], pageAngle: number): RotatedRectangle {
   const text = measureBounds(boxes.flatMap(getCorners), pageAngle);
   const limits = measureBounds(getCorners(imageArea), pageAngle);
@@ -89,19 +81,6 @@ function findTextArea(imageArea: RotatedRectangle, boxes: TextBox[], pageAngle: 
   );
 }
 
-/** Drops the lines that cross `pageAngle`, and gives it to the boxes that are too short for an angle of their own. */
-function alignBoxes(boxes: TextBox[], pageAngle: number): TextBox[] {
-  return boxes
-    .filter((box) => !isLongBox(box) || isParallel(box, pageAngle))
-    .map((box) => {
-      const angle =
-        hasDirection(box) && isParallel(box, pageAngle)
-          ? pageAngle + wrapHalfTurn(box.angle - pageAngle)
-          : pageAngle;
-      return { ...box, angle };
-    });
-}
-
 /** Detects text in the whole image at a low resolution, or at a higher one if the text is too small for that. */
 async function detectCoarseBoxes(
   models: PaddleModels,
@@ -114,28 +93,6 @@ async function detectCoarseBoxes(
   const isLegible =
     lines.length >= MIN_COARSE_LINE_COUNT && measureTextHeight(lines) * scale >= MIN_COARSE_TEXT_HEIGHT;
   return isLegible ? boxes : detectBoxes(models, image, imageArea, 2 * scale);
-}
-
-/** Removes the short boxes that are too low for a character or lie inside a longer box. */
-function removeSpecks(boxes: TextBox[]): TextBox[] {
-  const minHeight = MIN_HEIGHT_RATIO * measureTextHeight(boxes);
-  const isNested = (box: TextBox) =>
-    boxes.some((other) => other.width > box.width && containsPoint(other, box));
-  return boxes.filter((box) => isLongBox(box) || (box.height >= minHeight && !isNested(box)));
-}
-
-/** Adds the large `coarseBoxes`, such as a logo, that the fine pass missed or split into fragments. */
-function restoreLargeBoxes(fineBoxes: TextBox[], coarseBoxes: TextBox[]): TextBox[] {
-  const minHeight = MIN_LARGE_HEIGHT_RATIO * measureTextHeight(fineBoxes);
-  const largeBoxes = coarseBoxes.filter((box) => {
-    if (box.height < minHeight || box.width < 1.5 * box.height) return false;
-    const parts = fineBoxes.filter((fineBox) => containsPoint(box, fineBox) || containsPoint(fineBox, box));
-    return computeSum(parts.map(({ width }) => width)) < MIN_COVERED_FRACTION * box.width;
-  });
-  return [
-    ...largeBoxes,
-    ...fineBoxes.filter((fineBox) => !largeBoxes.some((box) => containsPoint(box, fineBox))),
-  ];
 }
 
 async function isUpsideDown(models: PaddleModels, image: GrayImage, boxes: TextBox[]): Promise<boolean> {
@@ -168,7 +125,7 @@ export async function locateText(models: PaddleModels, image: GrayImage): Promis
     getScaleForPixelCount(textArea, MAX_FINE_PIXEL_COUNT),
   );
   const fineBoxes = await detectBoxes(models, image, textArea, scale);
-  const boxes = alignBoxes(removeSpecks(restoreLargeBoxes(fineBoxes, coarseBoxes)), pageAngle);
+  const boxes = selectBoxes(fineBoxes, coarseBoxes, pageAngle);
   if (!boxes.some(isLongBox)) return { boxes: [], pageAngle };
   return (await isUpsideDown(models, image, boxes))
     ? { boxes: boxes.map(flipBox), pageAngle: pageAngle + Math.PI }

@@ -1,4 +1,5 @@
 import { alignReadings, type CharacterPair } from './alignReadings';
+import { CONFUSIONS, HOMOGLYPHS } from './cyrillicGlyphs';
 import {
   computeMeanConfidence,
   findMatches,
@@ -10,57 +11,6 @@ import {
   type RecognizedCharacter,
 } from './reading';
 
-/** The Cyrillic letter that has the same shape as a Latin one. */
-const HOMOGLYPHS: Record<string, string> = {
-  A: 'А',
-  B: 'В',
-  C: 'С',
-  E: 'Е',
-  H: 'Н',
-  K: 'К',
-  M: 'М',
-  O: 'О',
-  P: 'Р',
-  T: 'Т',
-  X: 'Х',
-  Y: 'У',
-  a: 'а',
-  c: 'с',
-  e: 'е',
-  k: 'к',
-  o: 'о',
-  p: 'р',
-  x: 'х',
-  y: 'у',
-};
-/** The Cyrillic letters that PP-OCR reads as a character, by that character in lower case. */
-const CONFUSIONS: Record<string, string> = {
-  a: 'адляй',
-  b: 'вбьы',
-  c: 'сє',
-  e: 'еєб',
-  f: 'гф',
-  h: 'ни',
-  i: 'ії',
-  j: 'л',
-  k: 'кж',
-  l: 'лі',
-  m: 'мишт',
-  n: 'плий',
-  o: 'оюф',
-  p: 'р',
-  r: 'гя',
-  t: 'тг',
-  u: 'ицшчй',
-  w: 'шщиж',
-  x: 'хж',
-  y: 'уч',
-  0: 'ою',
-  1: 'і',
-  3: 'з',
-  4: 'чд',
-  6: 'б',
-};
 const NUMBER_PATTERN = /[-=*]?\d+([.,:/-] ?\d+)+|\d{3,}/g;
 /** Matches a Latin letter that resembles no Cyrillic one. */
 const LATIN_ONLY_PATTERN = /[DFGLQRSVZdfghqstvwz]/;
@@ -68,6 +18,9 @@ const LATIN_ONLY_PATTERN = /[DFGLQRSVZdfghqstvwz]/;
 const MOSTLY_LATIN_PATTERN = /[JNUWjlmnru]/;
 const HIGH_PADDLE_CONFIDENCE = 0.9;
 const MEDIUM_PADDLE_CONFIDENCE = 0.7;
+const LOW_PADDLE_CONFIDENCE = 0.5;
+const MIN_LATIN_WORD_CONFIDENCE = 0.88;
+const MIN_AMBIGUOUS_WORD_CONFIDENCE = 0.95;
 const HIGH_TESSERACT_CONFIDENCE = 0.92;
 const MEDIUM_TESSERACT_CONFIDENCE = 0.7;
 
@@ -104,13 +57,15 @@ function splitWords(pairs: CharacterPair[]): CharacterPair[][] {
 function isPaddleWord(word: Reading, tesseractWord: Reading): boolean {
   if (word.length === 0 || getText(word).includes(UNREAD_INK)) return false;
   const letters = word.filter(isLetter);
-  if (letters.length === 0) return word.every(({ confidence }) => confidence >= 0.5);
+  if (letters.length === 0) return word.every(({ confidence }) => confidence >= LOW_PADDLE_CONFIDENCE);
   const sureText = getText(letters.filter(({ confidence }) => confidence >= HIGH_PADDLE_CONFIDENCE));
-  if (LATIN_ONLY_PATTERN.test(sureText)) return computeMeanConfidence(letters) >= 0.88;
+  if (LATIN_ONLY_PATTERN.test(sureText)) return computeMeanConfidence(letters) >= MIN_LATIN_WORD_CONFIDENCE;
   const isLatinShaped =
     letters.length >= 4 && MOSTLY_LATIN_PATTERN.test(sureText) && !/\d/.test(getText(word));
   return (
-    isLatinShaped && computeMeanConfidence(letters) > Math.max(0.95, computeMeanConfidence(tesseractWord))
+    isLatinShaped &&
+    computeMeanConfidence(letters) >
+      Math.max(MIN_AMBIGUOUS_WORD_CONFIDENCE, computeMeanConfidence(tesseractWord))
   );
 }
 
@@ -123,11 +78,13 @@ function toCyrillic(paddle: RecognizedCharacter): RecognizedCharacter | undefine
 
 function chooseBetween(paddle: RecognizedCharacter, tesseract: RecognizedCharacter): RecognizedCharacter {
   const candidate = toCyrillic(paddle);
-  if (!isLetter(tesseract))
+  if (!isLetter(tesseract)) {
     return candidate ?? (isLetter(paddle) || paddle.text === UNREAD_INK ? tesseract : paddle);
+  }
   if (!candidate || paddle.confidence < HIGH_PADDLE_CONFIDENCE) return tesseract;
-  if (candidate.text.toLowerCase() === tesseract.text.toLowerCase())
+  if (candidate.text.toLowerCase() === tesseract.text.toLowerCase()) {
     return { ...tesseract, confidence: paddle.confidence };
+  }
 
   if (!isLetter(paddle)) return isEquivalent(paddle.text, tesseract.text) ? tesseract : candidate;
   const isPlausible =
