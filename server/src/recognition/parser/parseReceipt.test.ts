@@ -68,6 +68,12 @@ describe('OCR errors', () => {
     expect(parseReceiptText([...ITEMS, `${label} | 13.54`, 'Cash | 20.00']).total).toBe('13.54');
   });
 
+  it('takes the rounded amount that was paid when its label is unreadable', () => {
+    expect(
+      parseReceiptText([...ITEMS, 'TOTAL | 13.54', 'Rounding | 0.04', 'XKW | 13.50', 'Cash | 13.50']).total,
+    ).toBe('13.50');
+  });
+
   it('reads a discount that lost its minus and has no keyword', () => {
     const receipt = parseReceiptText([
       'Oat milk | 2.49',

@@ -33,7 +33,7 @@ type BrandFinder = (text: string) => BrandMatch | null;
 
 const MAX_HEADER_LINE_COUNT = 14;
 const BRAND_REWARDS = { exact: 4, partial: 3.5, fuzzy: 3.5 };
-const MENTION_SCORES = { webAddress: 5, footerLine: 3, word: 1.6 };
+const MENTION_SCORES = { webAddress: 5, footerLine: 3, word: 1.6, itemWord: -1 };
 const FOREIGN_BRAND_PENALTY = 4.1;
 /** For a brand that matches by an alias or by very few letters, among other words. */
 const WEAK_MATCH_PENALTY = 3.6;
@@ -130,7 +130,9 @@ function listMentionedBrands(
         brand?.quality === 'exact' &&
         (brand.category === 'groceries' || (isInFooter && brand.countryCodes.length > 0)),
     )
-    .flatMap((brand) => toCandidates(brand, line.isInPriceColumn ? 0 : MENTION_SCORES.word));
+    .flatMap((brand) =>
+      toCandidates(brand, line.isInPriceColumn ? MENTION_SCORES.itemWord : MENTION_SCORES.word),
+    );
 }
 
 /** Any other mention confirms a brand. A plain name must come first, or it is the remainder of a longer one. */

@@ -82,7 +82,9 @@ export function findLabel(line: TextLine, figures: TextRange[]): Label {
       const label = text.slice(range.start, range.end).replace(/\s+/g, ' ');
       // A few letters between two columns of prices are a misread unit.
       const isUnit =
-        countLetters(label) < 4 && /^[^\p{L}]*\d[.,:]\d\d\b/u.test(text) && figure.start < text.length;
+        countLetters(label) < 4 &&
+        /\d[.,:]\d\d\b/.test(text.slice(0, range.start)) &&
+        figure.start < text.length;
       if (hasWords(label) && !isUnit) return { ...range, text: label };
     }
     const operator = createPattern(

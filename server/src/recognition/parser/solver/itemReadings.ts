@@ -116,10 +116,13 @@ export function analyzeItemLine(line: ReceiptLine, context: SolverContext): Item
   return { readings, omission: getAmountOmission(line, keywordCost, context) };
 }
 
-export function listItemReadings({ readings }: ItemAnalysis, tally: Tally): Reading[] {
+export function listItemReadings(line: ReceiptLine, { readings }: ItemAnalysis, tally: Tally): Reading[] {
   // A card slip with its own total can stand above the items.
-  const sectionCost =
-    SECTION_COSTS[tally.itemCount === 0 && tally.section === 'closed' ? 'subtotal' : tally.section];
+  const isBelowCardSlip =
+    tally.itemCount === 0 &&
+    tally.section === 'closed' &&
+    (line.label.text.length > 3 || line.pricing?.unitPrice);
+  const sectionCost = SECTION_COSTS[isBelowCardSlip ? 'subtotal' : tally.section];
   return sectionCost === 0
     ? readings
     : readings.map((reading) => ({ ...reading, cost: reading.cost + sectionCost }));

@@ -91,6 +91,23 @@ function collectEvidence({ lines: allLines }: ReceiptLayout): Evidence {
   };
 }
 
+/** Tells whether the payment settles another amount: one printed above the change, or this one after rounding. */
+function isOtherAmountPaid(
+  magnitude: number,
+  linesBelow: ReceiptLine[],
+  settledAmounts: number[],
+  changeLine?: ReceiptLine,
+): boolean {
+  const [nextLine] = linesBelow;
+  const rounding = nextLine && isKind(nextLine, 'rounding') ? getMagnitude(nextLine) : 0;
+  const amountsAboveChange = linesBelow
+    .filter(({ index }) => changeLine && index < changeLine.index)
+    .map(getMagnitude);
+  return settledAmounts.some(
+    (amount) => amountsAboveChange.includes(amount) || Math.abs(amount - magnitude) === rounding,
+  );
+}
+
 function weighCandidate(
   evidence: Evidence,
   position: number,
@@ -103,31 +120,20 @@ function weighCandidate(
   const otherPayments = line === changeLine ? [] : payments.filter((payment) => payment !== line);
   const settledAmounts = listSettledAmounts(otherPayments, changeLine ? getMagnitude(changeLine) : 0);
   const isSettled = settledAmounts.includes(magnitude);
-  const isPrintedElsewhere = (amount: number, other: ReceiptLine, otherPosition: number) =>
-    other !== line &&
-    (otherPosition > position || other.strength >= MIN_STRENGTH) &&
-    magnitudesByLine[otherPosition]!.includes(amount);
-  const repetitionCount = lines.filter((other, otherPosition) =>
-    isPrintedElsewhere(magnitude, other, otherPosition),
+  const repetitionCount = lines.filter(
+    (other, otherPosition) =>
+      other !== line &&
+      (otherPosition > position || other.strength >= MIN_STRENGTH) &&
+      magnitudesByLine[otherPosition]!.includes(magnitude),
   ).length;
-  const laterTotals = lines
-    .slice(position + 1)
+  const linesBelow = lines.slice(position + 1);
+  const laterTotals = linesBelow
     .filter((other) => isKind(other, 'amountDue', 'total') && isWellFormed(other))
     .map(getMagnitude);
-  // Cash minus change, or a labelled total below an unlabelled amount, names another total.
   const isContradicted =
-    (changeLine !== undefined &&
-      line !== changeLine &&
-      !isSettled &&
-      settledAmounts.some((amount) =>
-        lines.some(
-          (other, otherPosition) =>
-            otherPosition > position &&
-            other.index < changeLine.index &&
-            isPrintedElsewhere(amount, other, otherPosition),
-        ),
-      )) ||
-    (!isLabelled && !isSettled && laterTotals.length > 0 && !laterTotals.includes(magnitude));
+    !isSettled &&
+    (isOtherAmountPaid(magnitude, linesBelow, settledAmounts, changeLine) ||
+      (!isLabelled && laterTotals.length > 0 && !laterTotals.includes(magnitude)));
   const costs = [
     labelCost,
     isSettled && -SETTLEMENT_REWARD,
@@ -135,7 +141,7 @@ function weighCandidate(
     isContradicted && CONTRADICTION_COST,
     magnitudesByLine[position]!.length > 1 && TABLE_ROW_COST,
     laterTotals.some((laterTotal) => laterTotal > magnitude) && LATER_TOTAL_COST,
-    !isSettled && isAdjustment(lines[position + 1]) && ADJUSTMENT_BELOW_COST,
+    !isSettled && isAdjustment(linesBelow[0]) && ADJUSTMENT_BELOW_COST,
     magnitude === 0 && ZERO_TOTAL_COST,
     FOLLOWING_ITEM_COST * countFollowingItems(lines, position),
   ];
@@ -145,7 +151,7 @@ function weighCandidate(
     cost: computeSum(costs.map(Number)),
     isConfirmed: isSettled || repetitionCount > 0,
     isContradicted,
-    isLastAmount: !lines.slice(position + 1).some(isWellFormed),
+    isLastAmount: !linesBelow.some(isWellFormed),
     requiresMatch:
       labelCost >= UNLABELLED_COST &&
       line.strength < MIN_STRENGTH &&

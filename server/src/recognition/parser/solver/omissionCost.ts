@@ -19,6 +19,7 @@ const OMISSION_COSTS = {
   unexplainedUnitPrice: 0.8,
   repetition: 0.3,
   explainedUnitPrice: 0,
+  unnamedZero: -0.1,
   /** Negative, because such a number must not become an item merely to narrow a gap. */
   numberInName: -1,
 };
@@ -106,6 +107,8 @@ export function getAmountOmission(line: ReceiptLine, keywordCost: number, layout
     const namesNextLine = nextLine !== undefined && nextLine.isInPriceColumn && nextLine.label.text === '';
     return namesNextLine ? { cost: OMISSION_COSTS.numberInName } : reduce(OMISSION_COSTS.namedOffColumn);
   }
+  if (line.amounts[0]!.magnitude === 0 && !line.pricing?.unitPrice)
+    return { cost: OMISSION_COSTS.unnamedZero };
   if (restatesAmountAbove(line, layout)) return { cost: OMISSION_COSTS.repetition };
   if (!line.isInPriceColumn) return { cost: OMISSION_COSTS.unexplainedUnitPrice, key: 'unitPrice' };
   return reduce(hasName(line, layout) ? OMISSION_COSTS.amountBelowName : OMISSION_COSTS.unnamed);

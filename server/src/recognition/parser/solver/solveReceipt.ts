@@ -97,7 +97,7 @@ function listReadings(
   context: SolverContext,
 ): Reading[] {
   return [
-    ...listItemReadings(item, tally),
+    ...listItemReadings(line, item, tally),
     ...listDiscountReadings(line, tally, context),
     ...listSummaryReadings(line, tally, context),
     readAsOmitted(line, item.omission, tally),
