@@ -28,10 +28,10 @@ function LoadedApp() {
       <ErrorBoundary>
         <ConfirmProvider>
           <RootNavigator />
+          <ToastHost />
         </ConfirmProvider>
       </ErrorBoundary>
       <WriteFailureBanner />
-      <ToastHost />
     </LanguageProvider>
   );
 }

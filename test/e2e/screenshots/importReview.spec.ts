@@ -55,7 +55,7 @@ test('import review', async ({ app, page, capture, t }) => {
 
   await app.pressButton('Trattoria Roma');
   await capture('import-review-suggestion-linked');
-  await app.pressButton(t('common.undo'));
+  await app.pressButton(t('importReview.unlink'));
 
   await openSection('duplicate');
   await capture('import-review-duplicates');

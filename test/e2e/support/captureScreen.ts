@@ -25,6 +25,6 @@ export async function captureScreen(page: Page, path: string, textScale: number)
       : (document.activeElement as HTMLElement).blur(),
   );
   // Playwright can scroll the document to reach a control, which a phone cannot do.
-  await page.evaluate(() => document.body.scrollTo(0, 0));
+  await page.evaluate(() => window.scrollTo(0, 0));
   await page.screenshot({ path });
 }

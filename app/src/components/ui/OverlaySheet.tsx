@@ -22,7 +22,7 @@ export function OverlaySheet(props: SheetProps) {
   }, [onClose]);
 
   return (
-    <View className="absolute inset-0">
+    <View className="absolute inset-0 overflow-hidden">
       <SheetPanel {...props} />
     </View>
   );

@@ -33,7 +33,7 @@ function ToastCard({ tone, message, action }: ToastContent) {
   return (
     <View
       pointerEvents={action ? 'auto' : 'none'}
-      className="mx-4 min-h-12 flex-row items-center gap-2.5 rounded-3xl bg-headerTrack px-4"
+      className="mx-4 min-h-12 flex-row items-center gap-2.5 rounded-3xl border border-outline bg-headerTrack px-4"
     >
       <Icon name={TONES[tone].icon} color={TONES[tone].color} />
       <Text variant="label" color="headerText" className="shrink py-2.5">

@@ -50,7 +50,7 @@ function LinkSuggestion({
         {message}
       </Text>
       <Text variant="label" weight="bold" color={color} className="underline">
-        {t(isLinked ? 'common.undo' : 'importReview.link')}
+        {t(isLinked ? 'importReview.unlink' : 'importReview.link')}
       </Text>
     </Touchable>
   );
