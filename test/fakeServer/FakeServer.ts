@@ -11,7 +11,6 @@ import { FREE_SCANS_PER_MONTH } from '@tallyroll/common/api/quota';
 import type { RatesReply } from '@tallyroll/common/api/rates';
 import type { CategoryKey } from '@tallyroll/common/categories';
 
-
 function sendError(reply: FastifyReply, code: ApiErrorCode) {
   return reply.code(STATUS_BY_ERROR_CODE[code]).send({ code, message: `Fake server error: ${code}` });
 }
