@@ -74,6 +74,17 @@ describe('OCR errors', () => {
     ).toBe('13.50');
   });
 
+  it('does not take a misread unit for the name', () => {
+    const receipt = parseReceiptText([
+      'Oat milk',
+      '2.49 | 2.49 | Ipe | 2.49',
+      'Rye bread',
+      '3.85 | 3.85 | 1pc | 3.85',
+      'TOTAL | 6.34',
+    ]);
+    expect(formatItems(receipt)).toEqual(['Oat milk: 2.49', 'Rye bread: 3.85']);
+  });
+
   it('reads a discount that lost its minus and has no keyword', () => {
     const receipt = parseReceiptText([
       'Oat milk | 2.49',

@@ -80,11 +80,8 @@ export function findLabel(line: TextLine, figures: TextRange[]): Label {
     if (hasWords(text.slice(start, figure.start))) {
       const range = trimRange(text, dropDoubtfulColumns(line, { start, end: figure.start }));
       const label = text.slice(range.start, range.end).replace(/\s+/g, ' ');
-      // A few letters between two columns of prices are a misread unit.
-      const isUnit =
-        countLetters(label) < 4 &&
-        /\d[.,:]\d\d\b/.test(text.slice(0, range.start)) &&
-        figure.start < text.length;
+      // A few letters after a price are a misread unit.
+      const isUnit = countLetters(label) < 4 && /\d[.,:]\d\d\b/.test(text.slice(0, range.start));
       if (hasWords(label) && !isUnit) return { ...range, text: label };
     }
     const operator = createPattern(

@@ -106,10 +106,15 @@ export function analyzeItemLine(line: ReceiptLine, context: SolverContext): Item
   }
 
   const columnCost = line.isInPriceColumn ? 0 : OFF_COLUMN_COST * (line.label.text === '' ? 1 : 0.5);
+  // A shadow or fold can hide the price column on several rows, leaving only their unit prices.
+  const columnConvention =
+    columnCost === OFF_COLUMN_COST ? { key: 'offColumn', cost: columnCost } : undefined;
   const disagreesWithProduct =
     multiplication && !isProductOf(multiplication, amount.magnitude, context.fractionLength);
   const readings = [
-    ...line.amounts.flatMap((candidate) => readAmount(line, candidate, baseCost + columnCost)),
+    ...line.amounts
+      .flatMap((candidate) => readAmount(line, candidate, baseCost + columnCost))
+      .map((reading) => ({ ...reading, convention: reading.convention ?? columnConvention })),
     ...listRepeatedPrices(line).flatMap((price) => readAmount(line, price, baseCost)),
     ...(disagreesWithProduct ? readProduct(COMPUTED_AMOUNT_COST) : []),
   ];
