@@ -19,6 +19,15 @@ it('widens a box over a minus that the detector left out', () => {
   expect(fitLeftSide([[82, 49, 10, 3]])).toBeLessThan(80);
 });
 
+it('leaves out the edge of a dark table', () => {
+  expect(
+    fitLeftSide([
+      [0, 0, 84, 100],
+      [84, 50, 6, 50],
+    ]),
+  ).toBeGreaterThan(88);
+});
+
 it('leaves out a dashed line that leads up to the box', () => {
   expect(fitLeftSide(Array.from({ length: 8 }, (_, index) => [12 * index, 49, 8, 3]))).toBeGreaterThan(88);
 });

@@ -17,6 +17,8 @@ const MAX_CHARACTER_GAP = 12;
 const SIDE_MARGIN = 7;
 const MIN_EXTENSION = 2;
 
+const MIN_PAPER_BRIGHTNESS = 150;
+
 /** Returns the horizontal edge strength of each row, to which shadows and ruled lines add nothing. */
 function measureRowEdges({ pixels, width, height }: GrayImage): number[] {
   return Array.from({ length: height }, (_, rowIndex) => {
@@ -63,7 +65,7 @@ function measureExtension(blankColumns: boolean[]): number {
     if (!isBlank) inkEnd = index + 1;
     else if (index - inkEnd >= MAX_CHARACTER_GAP) return Math.max(inkEnd, MIN_EXTENSION);
   }
-  // Ink that goes on belongs to another box or to a dotted line.
+  // Ink that goes on belongs to another box, a dotted line or the table.
   return MIN_EXTENSION;
 }
 
@@ -71,8 +73,11 @@ function measureExtension(blankColumns: boolean[]): number {
 function fitWidth(image: GrayImage, box: TextBox): TextBox {
   const pixelSize = box.height / SIDE_SEARCH_HEIGHT;
   const searchArea = { ...box, width: box.width + 2 * SIDE_SEARCH_WIDTH * pixelSize };
-  const blankColumns = findBlankColumns(
-    cropImage(image, searchArea, Math.round(searchArea.width / pixelSize), SIDE_SEARCH_HEIGHT),
+  const line = cropImage(image, searchArea, Math.round(searchArea.width / pixelSize), SIDE_SEARCH_HEIGHT);
+  // A dark table has no contrast either, and the paper's edge before it would pass for a character.
+  const middleRow = line.pixels.subarray((SIDE_SEARCH_HEIGHT / 2) * line.width);
+  const blankColumns = findBlankColumns(line).map(
+    (isBlank, index) => isBlank && middleRow[index]! >= MIN_PAPER_BRIGHTNESS,
   );
   const columnCount = SIDE_SEARCH_WIDTH + SIDE_MARGIN;
   const left = measureExtension(blankColumns.slice(0, columnCount).reverse()) * pixelSize;

@@ -76,6 +76,14 @@ it('keeps a character once when two boxes overlap on it', () => {
   expect(groupTexts([createBox('1 B', 0, 0), createBox('Baguette', 24, 0)])).toEqual([['1', 'Baguette']]);
 });
 
+it('joins an amount that was detected in two parts', () => {
+  expect(groupTexts([createBox('TOTAL 76', 0, 0), createBox(',92', 104, 0)])).toEqual([['TOTAL 76,92']]);
+});
+
+it('keeps a count apart from an amount without a leading zero', () => {
+  expect(groupTexts([createBox('Bags 2', 0, 0), createBox(',24', 200, 0)])).toEqual([['Bags 2', ',24']]);
+});
+
 it('drops an illegible box', () => {
   const barcode = { ...createBox('IlllI1l', 0, 40), reading: createReading('IlllI1l', 0.2) };
   expect(groupTexts([createBox('Whole milk', 0, 0), barcode])).toEqual([['Whole milk']]);

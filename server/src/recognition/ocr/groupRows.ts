@@ -27,6 +27,11 @@ const MIN_BOX_CONFIDENCE = 0.45;
 /** Matches the text between column gaps, without its outer spaces. */
 const SEGMENT_PATTERN = new RegExp(`\\S([^${COLUMN_GAP}]*\\S)?`, 'g');
 
+const SPLIT_AMOUNT_PATTERN = new RegExp(
+  `(?<![\\d.,])\\d+([.,]${COLUMN_GAP}|${COLUMN_GAP}[.,])\\d\\d(?![\\d.,])`,
+);
+const MAX_DECIMAL_GAP = 0.6;
+
 function isStacked(first: TextBox, second: TextBox): boolean {
   const overlap = (first.width + second.width) / 2 - Math.abs(first.x - second.x);
   // Boxes that follow each other overlap by their margins.
@@ -93,6 +98,23 @@ function toSegments(box: PageBox, originX: number): TextSegment[] {
   }));
 }
 
+/** Joins an amount that the wide gap at its decimal separator has split in two. */
+function joinDecimals(segments: TextSegment[], textHeight: number): TextSegment[] {
+  const joinedSegments: TextSegment[] = [];
+  for (const segment of segments) {
+    const previous = joinedSegments.at(-1);
+    const isAdjacent = previous && segment.left - previous.right < MAX_DECIMAL_GAP * textHeight;
+    if (isAdjacent && SPLIT_AMOUNT_PATTERN.test(previous.text + COLUMN_GAP + segment.text)) {
+      previous.text += segment.text;
+      previous.characterConfidences.push(...segment.characterConfidences);
+      previous.right = segment.right;
+    } else {
+      joinedSegments.push(segment);
+    }
+  }
+  return joinedSegments;
+}
+
 /** Groups boxes into printed rows. `pageAngle` is the reading direction in the image. */
 export function groupRows(recognizedBoxes: RecognizedBox[], pageAngle: number): TextRow[] {
   const boxes = recognizedBoxes
@@ -108,11 +130,11 @@ export function groupRows(recognizedBoxes: RecognizedBox[], pageAngle: number): 
 
   const originX = Math.min(...boxes.map(({ x, width }) => x - width / 2));
   const originY = Math.min(...rows.flat().map(({ y, height }) => y - height / 2));
-  return rows.map((row) => ({
-    segments: row
+  return rows.map((row) => {
+    const height = computeMean(row.map((box) => box.height));
+    const segments = row
       .sort((left, right) => left.x - right.x)
-      .flatMap((box) => toSegments(removeOverlap(box, row), originX)),
-    centerY: getCenterY(row) - originY,
-    height: computeMean(row.map(({ height }) => height)),
-  }));
+      .flatMap((box) => toSegments(removeOverlap(box, row), originX));
+    return { segments: joinDecimals(segments, height), centerY: getCenterY(row) - originY, height };
+  });
 }
