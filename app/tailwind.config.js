@@ -4,7 +4,8 @@ const toVariables = (colors) =>
   Object.fromEntries(Object.entries(colors).map(([name, value]) => [`--${name}`, value]));
 
 module.exports = {
-  content: ['./src/**/*.{ts,tsx}'],
+  // Only components hold class names. Tailwind would take a regular expression in other files for one.
+  content: ['./src/**/*.tsx'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

@@ -1,1 +1,1 @@
-module.exports = { ...require('../app/tailwind.config'), content: ['../app/src/**/*.{ts,tsx}'] };
+module.exports = { ...require('../app/tailwind.config'), content: ['../app/src/**/*.tsx'] };

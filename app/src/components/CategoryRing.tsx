@@ -30,7 +30,8 @@ export function CategoryRing({ segments, size, children }: CategoryRingProps) {
   useEffect(() => progress.set(withTiming(1, { duration: ENTRY_DURATION_MS })), [progress]);
   const entryStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
-    transform: [{ scale: 0.85 + 0.15 * progress.get() }],
+    // The growth is small, so a segment is already under a finger that taps during the animation.
+    transform: [{ scale: 0.95 + 0.05 * progress.get() }],
   }));
 
   const slices = segments
