@@ -76,6 +76,10 @@ it('keeps a character once when two boxes overlap on it', () => {
   expect(groupTexts([createBox('1 B', 0, 0), createBox('Baguette', 24, 0)])).toEqual([['1', 'Baguette']]);
 });
 
+it('gives no row to a character that a longer box has also read', () => {
+  expect(groupTexts([createBox('Whole milk F', 0, 0), createBox('F', 132, 2)])).toEqual([['Whole milk F']]);
+});
+
 it('joins an amount that was detected in two parts', () => {
   expect(groupTexts([createBox('TOTAL 76', 0, 0), createBox(',92', 104, 0)])).toEqual([['TOTAL 76,92']]);
 });

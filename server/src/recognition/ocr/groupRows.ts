@@ -20,6 +20,7 @@ interface PageBox extends TextBox {
 /** Boxes share a row if their centres differ by less than this share of their height. */
 const MAX_ROW_OFFSET = 0.45;
 const MAX_MARK_OFFSET = 0.6;
+const MIN_STACKED_OFFSET = 0.4;
 /** About half a character, in text heights. */
 const OVERLAP_MARGIN = 0.15;
 /** Below this, a box holds a barcode, a picture or a stain. */
@@ -34,10 +35,9 @@ const MAX_DECIMAL_GAP = 0.6;
 
 function isStacked(first: TextBox, second: TextBox): boolean {
   const overlap = (first.width + second.width) / 2 - Math.abs(first.x - second.x);
-  // Boxes that follow each other overlap by their margins.
-  return (
-    overlap > 2 * Math.min(first.height, second.height) || overlap > 0.9 * Math.min(first.width, second.width)
-  );
+  const height = Math.min(first.height, second.height);
+  // Boxes of one row overlap too, by their margins or where one has grown over a lone character.
+  return overlap > height && Math.abs(first.y - second.y) > MIN_STACKED_OFFSET * height;
 }
 
 /** A mark, such as a tax letter or a count, has too imprecise a position to define a row. */
