@@ -13,6 +13,7 @@ const DOUBT_MARK = '?';
 
 const merchantIndex = createMerchantIndex([
   { name: 'Kornhaus', category: 'groceries', countryCodes: ['DE'] },
+  { name: 'Beeko', category: 'shopping', countryCodes: ['DE'] },
   { name: 'Fuelstop', category: 'transport', countryCodes: [] },
 ]);
 

@@ -213,6 +213,8 @@ describe('store', () => {
     ],
     ['a misread brand', ['K0RNHAUS', 'Lindenweg 4'], 'Kornhaus'],
     ['the brand of a web address', ['Lindenweg 4', '12345 Neustadt', 'www.kornhaus.de'], 'Kornhaus'],
+    ['the brand of a survey address', ['Lindenweg 4', '12345 Neustadt', 'tellkornhaus.com'], 'Kornhaus'],
+    ['a short brand misread in a web address', ['Lindenweg 4', '12345 Neustadt', 'www.boeko.de'], 'Beeko'],
     ['the name below the document type', ['RECHNUNG', 'Blumen Vogel', 'Lindenweg 4'], 'Blumen Vogel'],
     ['the name after a greeting', ['Willkommen bei Blumen Vogel', 'Lindenweg 4'], 'Blumen Vogel'],
     ['a name in spaced letters', ['*** V O G E L ***', 'Lindenweg 4'], 'VOGEL'],

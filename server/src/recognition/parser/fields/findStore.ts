@@ -50,12 +50,14 @@ const TOWN_PENALTY = 4;
 const PARTIAL_HEADER_PENALTY = 1.5;
 
 const MAX_MISREAD_NAME_LENGTH = 32;
-const MISREADINGS = 'nn>m rn>m h>m n>m u>v 0>o 1>l l>i д>а я>а н>м н>и и>н'
+const MISREADINGS = 'nn>m rn>m h>m n>m u>v 0>o 1>l l>i o>e c>e д>а я>а н>м н>и и>н'
   .split(' ')
   .map((pair) => pair.split('>') as [string, string]);
 
 const WEB_ADDRESS_PATTERN =
   /(?:www\W{1,2}|@|\/\/)([a-z][a-z\d-]{2,})\.|\b([a-z][a-z\d-]{2,})\.(?:com?|[a-z]{2}\/)\b/i;
+/** Chains host their customer surveys at the brand's name with one of these words. */
+const SURVEY_AFFIX_PATTERN = /^(?:tell|talkto|inform|my)|(?:survey|listens|feedback|voice|experience)$/gi;
 const TOWN_PATTERN = /\b\d{4,5} (\p{L}[\p{L} -]+)$/u;
 const CAPITALIZED_WORD_PATTERN = /(?<!\p{L})\p{Lu}\p{L}{3,}/gu;
 /** Brands that a receipt names as its payment provider, till maker or social network. */
@@ -109,6 +111,11 @@ function matchBrand(
   ];
 }
 
+function findDomainBrand(domain: string, findBrand: BrandFinder): BrandMatch | null {
+  const name = domain.replace(SURVEY_AFFIX_PATTERN, '');
+  return findBrand(domain) ?? findBrand(name) ?? findMisreadBrand(name, findBrand) ?? null;
+}
+
 /** Finds brands in a web address, on a footer line of their own, or as a word such as an own label's. */
 function listMentionedBrands(
   line: ReceiptLine,
@@ -118,7 +125,7 @@ function listMentionedBrands(
   const toCandidates = (brand: BrandMatch | null, score: number) =>
     brand ? [{ name: brand.name, brand, doubt: 0, lineIndex: line.index, score }] : [];
   const domain = WEB_ADDRESS_PATTERN.exec(line.text)?.slice(1).find(Boolean);
-  if (domain) return toCandidates(findBrand(domain), MENTION_SCORES.webAddress);
+  if (domain) return toCandidates(findDomainBrand(domain, findBrand), MENTION_SCORES.webAddress);
   const lineBrand = isInFooter ? findBrand(line.text) : null;
   if (lineBrand?.quality === 'exact' && countLetters(lineBrand.name) >= MIN_DISTINCTIVE_LENGTH)
     return toCandidates(lineBrand, MENTION_SCORES.footerLine);
