@@ -53,7 +53,7 @@ test('a purchase allows an eleventh scan and is restored after deleting all data
     await configureBilling(page, { isSynchronized: false });
     await app.pressButton(t('onboarding.getStarted'));
     await app.pressButton(t('onboarding.finish'));
-    await openSetting(app, t, t('settings.subscription'));
+    await openSetting(app, t, t('premium.subscription'));
     await expect(app.getText('Free plan')).toBeVisible();
   });
 

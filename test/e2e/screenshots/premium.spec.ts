@@ -31,7 +31,7 @@ test('paywall', async ({ app, capture, page, server, t }) => {
 
 test('subscription', async ({ app, capture, page, t }) => {
   await app.launch();
-  await openSetting(app, t, t('settings.subscription'));
+  await openSetting(app, t, t('premium.subscription'));
   await capture('subscription-free');
   await app.pressButton(t('premium.seePlans'));
   await capture('paywall-general');

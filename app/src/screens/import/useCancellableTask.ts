@@ -1,10 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { ChunkOptions } from '../../domain/runInChunks';
-
-function waitForPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
-}
+import { waitForPaint } from '../../hooks/waitForPaint';
 
 /** Runs one long task at a time. `progress` is null while none runs. Leaving the screen cancels the task. */
 export function useCancellableTask() {

@@ -24,7 +24,7 @@ export function PremiumCard() {
       </View>
       <View className="flex-1">
         <Text variant="row" color="headerText">
-          {t('settings.subscription')}
+          {t('premium.subscription')}
         </Text>
         <Text variant="caption" color={isPremium ? 'primary' : 'headerTextSecondary'}>
           {isPremium ? t('settings.premiumActive') : t('scan.remainingScans', { count: remainingScanCount })}

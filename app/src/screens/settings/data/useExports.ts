@@ -7,6 +7,7 @@ import { listTransactions } from '../../../domain/ledger/ledger';
 import { useCategories } from '../../../hooks/useCategories';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { waitForPaint } from '../../../hooks/waitForPaint';
 import { selectAccounts } from '../../../store/accounts/accountsSlice';
 import { shareBackup } from '../../../store/backup/backupThunks';
 import { selectLedger } from '../../../store/ledger/ledgerReducer';
@@ -43,7 +44,7 @@ export function useExports() {
   async function startExport(kind: ExportKind) {
     setActiveExport(kind);
     // Writing a large ledger blocks, so the busy state is drawn first.
-    await new Promise(requestAnimationFrame);
+    await waitForPaint();
     try {
       await (kind === 'csv' ? shareCsv() : dispatch(shareBackup()));
     } catch {
